@@ -1,0 +1,71 @@
+import { useContext, useEffect, useState } from 'react';
+import Svg, { G, Path } from 'react-native-svg';
+
+import { mapColors } from '../../styles/mapColors';
+import { getVisibleRegion } from '../../utils/mapProjection';
+import { listStreetTiles, PATH_SCALE } from './streetTiles';
+import { getPointsPerMetre, ViewportContext } from './viewport';
+
+// The data holds only streets. A wide stroke under them makes the land, and the dark casing cuts
+// it into blocks.
+const STROKES = [
+  { paths: ['minorPath', 'majorPath'], color: mapColors.land, widthM: 110, minWidth: 4 },
+  { paths: ['minorPath', 'majorPath'], color: mapColors.background, widthM: 13, minWidth: 0 },
+  { paths: ['minorPath'], color: mapColors.path, widthM: 2.2, minWidth: 0.6 },
+  { paths: ['majorPath'], color: mapColors.street, widthM: 6.5, minWidth: 1.4 },
+];
+
+function useStreetTiles(region, loadStreetTile) {
+  const [tiles, setTiles] = useState([]);
+  const serializedBounds = JSON.stringify(listStreetTiles(region));
+
+  useEffect(() => {
+    let isCurrent = true;
+    Promise.allSettled(JSON.parse(serializedBounds).map(loadStreetTile)).then((results) => {
+      if (isCurrent) {
+        setTiles(results.filter(({ status }) => status === 'fulfilled').map(({ value }) => value));
+      }
+    });
+    return () => {
+      isCurrent = false;
+    };
+  }, [serializedBounds, loadStreetTile]);
+
+  return tiles;
+}
+
+export default function StreetLayer({ loadStreetTile }) {
+  const { camera, size } = useContext(ViewportContext);
+  const tiles = useStreetTiles(getVisibleRegion(camera, size), loadStreetTile);
+  const pathZoom = camera.scale / PATH_SCALE;
+  const pointsPerMetre = getPointsPerMetre(camera);
+
+  const getTransform = ({ origin }) => {
+    const x = (origin.x - camera.x) * camera.scale + size.width / 2;
+    const y = (origin.y - camera.y) * camera.scale + size.height / 2;
+    return `translate(${x} ${y}) scale(${pathZoom})`;
+  };
+
+  return (
+    <Svg width={size.width} height={size.height}>
+      {STROKES.map(({ paths, color, widthM, minWidth }) => (
+        <G
+          key={color}
+          fill="none"
+          stroke={color}
+          strokeWidth={Math.max(minWidth, widthM * pointsPerMetre) / pathZoom}
+          strokeLinecap="round"
+          strokeLinejoin="round"
+        >
+          {tiles.map((tile) => (
+            <G key={tile.key} transform={getTransform(tile)}>
+              {paths.map((pathName) => (
+                <Path key={pathName} d={tile[pathName]} />
+              ))}
+            </G>
+          ))}
+        </G>
+      ))}
+    </Svg>
+  );
+}
