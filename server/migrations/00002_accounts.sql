@@ -69,5 +69,18 @@ CREATE TABLE blocks (
 );
 CREATE INDEX blocks_blocked_id_idx ON blocks (blocked_id, blocker_id);
 
+-- Accepted friendships, one row for each direction. A block deletes the friendship, so no pair here is blocked.
+CREATE VIEW friend_pairs (user_id, friend_id) AS
+    SELECT requester_id, addressee_id FROM friendships WHERE status = 'accepted'
+    UNION ALL
+    SELECT addressee_id, requester_id FROM friendships WHERE status = 'accepted';
+
+-- Blocks, one row for each direction.
+CREATE VIEW blocked_pairs (user_id, other_id) AS
+    SELECT blocker_id, blocked_id FROM blocks
+    UNION ALL
+    SELECT blocked_id, blocker_id FROM blocks;
+
 -- +goose Down
+DROP VIEW blocked_pairs, friend_pairs;
 DROP TABLE blocks, friendships, apple_identities, pending_sign_ups, email_codes, sessions, users;
