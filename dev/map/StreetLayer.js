@@ -1,7 +1,7 @@
 import { useContext, useEffect, useState } from 'react';
 import Svg, { G, Path } from 'react-native-svg';
 
-import { mapColors } from '../../styles/mapColors';
+import { colors } from '../../styles';
 import { getVisibleRegion } from '../../utils/mapProjection';
 import { listStreetTiles, PATH_SCALE } from './streetTiles';
 import { getPointsPerMetre, ViewportContext } from './viewport';
@@ -9,10 +9,10 @@ import { getPointsPerMetre, ViewportContext } from './viewport';
 // The data holds only streets. A wide stroke under them makes the land, and the dark casing cuts
 // it into blocks.
 const STROKES = [
-  { paths: ['minorPath', 'majorPath'], color: mapColors.land, widthM: 110, minWidth: 4 },
-  { paths: ['minorPath', 'majorPath'], color: mapColors.background, widthM: 13, minWidth: 0 },
-  { paths: ['minorPath'], color: mapColors.path, widthM: 2.2, minWidth: 0.6 },
-  { paths: ['majorPath'], color: mapColors.street, widthM: 6.5, minWidth: 1.4 },
+  { paths: ['minorPath', 'majorPath'], color: colors.mapBuilding, widthM: 110, minWidth: 4 },
+  { paths: ['minorPath', 'majorPath'], color: colors.mapLand, widthM: 13, minWidth: 0 },
+  { paths: ['minorPath'], color: colors.mapStreet, widthM: 2.2, minWidth: 0.6 },
+  { paths: ['majorPath'], color: colors.mapMainStreet, widthM: 6.5, minWidth: 1.4 },
 ];
 
 function useStreetTiles(region, loadStreetTile) {

@@ -3,7 +3,7 @@ import { StyleSheet } from 'react-native';
 import MapView from 'react-native-maps';
 import { useReducedMotion } from 'react-native-reanimated';
 
-import { mapColors } from '../../styles/mapColors';
+import { colors } from '../../styles';
 import { fromLatLng, fromNativeRegion, toNativeRegion } from './coordinates';
 import { googleMapStyle } from './googleMapStyle';
 
@@ -32,8 +32,8 @@ export default function NativeMapView({ region, interactive, onRegionChange, onP
       userInterfaceStyle="dark"
       customMapStyle={googleMapStyle}
       loadingEnabled
-      loadingBackgroundColor={mapColors.background}
-      loadingIndicatorColor={mapColors.label}
+      loadingBackgroundColor={colors.mapLand}
+      loadingIndicatorColor={colors.textMuted}
       showsPointsOfInterests={false}
       showsCompass={false}
       showsIndoors={false}

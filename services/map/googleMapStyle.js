@@ -1,4 +1,4 @@
-import { mapColors } from '../../styles/mapColors';
+import { colors } from '../../styles';
 
 const setColor = (featureType, elementType, color) => ({
   featureType,
@@ -14,14 +14,14 @@ const hideElement = (featureType, elementType) => ({
 
 /** Styles Google Maps on Android. Apple Maps ignores it and uses its own dark style. */
 export const googleMapStyle = [
-  setColor('all', 'geometry', mapColors.land),
-  setColor('all', 'labels.text.fill', mapColors.label),
-  setColor('all', 'labels.text.stroke', mapColors.background),
-  setColor('landscape.man_made', 'geometry.stroke', mapColors.path),
-  setColor('poi.park', 'geometry', mapColors.park),
-  setColor('road', 'geometry.fill', mapColors.street),
-  setColor('road', 'geometry.stroke', mapColors.background),
-  setColor('water', 'geometry', mapColors.water),
+  setColor('all', 'geometry', colors.mapBuilding),
+  setColor('all', 'labels.text.fill', colors.textMuted),
+  setColor('all', 'labels.text.stroke', colors.mapLand),
+  setColor('landscape.man_made', 'geometry.stroke', colors.mapStreet),
+  setColor('poi.park', 'geometry', colors.mapPark),
+  setColor('road', 'geometry.fill', colors.mapMainStreet),
+  setColor('road', 'geometry.stroke', colors.mapLand),
+  setColor('water', 'geometry', colors.mapWater),
   hideElement('all', 'labels.icon'),
   hideElement('poi', 'labels'),
 ];

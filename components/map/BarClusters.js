@@ -1,0 +1,35 @@
+import { memo, useCallback, useContext, useMemo } from 'react';
+
+import { createClusterIndex, getExpansionRegion, queryClusters } from '../../utils/barClusters';
+import BarPin from './BarPin';
+import ClusterMarker from './ClusterMarker';
+import { MapContext } from './MapContext';
+
+/** Draws `bars` as pins, merging those that would overlap into a count that zooms in on a tap. */
+function BarClusters({ bars, selectedBarId, onPressBar }) {
+  const { visibleRegion, size, focusRegion } = useContext(MapContext);
+  const index = useMemo(() => createClusterIndex(bars), [bars]);
+  const visible = queryClusters(index, visibleRegion, size.width);
+  const selectedBar = bars.find((bar) => bar.id === selectedBarId);
+
+  const expandCluster = useCallback(
+    (cluster) => focusRegion(getExpansionRegion(index, cluster.id)),
+    [index, focusRegion],
+  );
+
+  return (
+    <>
+      {visible.clusters.map((cluster) => (
+        <ClusterMarker key={cluster.id} cluster={cluster} onPress={expandCluster} />
+      ))}
+      {visible.bars
+        .filter((bar) => bar !== selectedBar)
+        .map((bar) => (
+          <BarPin key={bar.id} bar={bar} onPress={onPressBar} />
+        ))}
+      {selectedBar && <BarPin bar={selectedBar} isSelected onPress={onPressBar} />}
+    </>
+  );
+}
+
+export default memo(BarClusters);

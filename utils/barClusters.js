@@ -1,0 +1,49 @@
+import Supercluster from 'supercluster';
+
+import { getBounds, getRegionContaining } from './geo';
+
+const TILE_SIZE = 256;
+const CLUSTER_OPTIONS = { extent: TILE_SIZE, radius: 40, maxZoom: 18 };
+const OVERSCAN_FACTOR = 1.5;
+const MIN_EXPANSION_RADIUS_M = 20;
+
+export function createClusterIndex(bars) {
+  return new Supercluster(CLUSTER_OPTIONS).load(
+    bars.map((bar) => ({
+      type: 'Feature',
+      properties: { bar },
+      geometry: { type: 'Point', coordinates: [bar.lon, bar.lat] },
+    })),
+  );
+}
+
+/** Returns the single `bars` and the `clusters` in and just around `region`, `width` points wide. */
+export function queryClusters(index, region, width) {
+  const zoom = Math.log2((360 / region.lonDelta) * (width / TILE_SIZE));
+  const { minLon, minLat, maxLon, maxLat } = getBounds({
+    ...region,
+    latDelta: region.latDelta * OVERSCAN_FACTOR,
+    lonDelta: region.lonDelta * OVERSCAN_FACTOR,
+  });
+  const features = index.getClusters([minLon, minLat, maxLon, maxLat], Math.round(zoom));
+  return {
+    bars: features
+      .filter(({ properties }) => !properties.cluster)
+      .map(({ properties }) => properties.bar),
+    clusters: features
+      .filter(({ properties }) => properties.cluster)
+      .map(({ properties, geometry }) => ({
+        id: properties.cluster_id,
+        barCount: properties.point_count,
+        lon: geometry.coordinates[0],
+        lat: geometry.coordinates[1],
+      })),
+  };
+}
+
+/** Returns a region that holds the cluster's bars with a margin, close enough to separate them. */
+export function getExpansionRegion(index, clusterId) {
+  const bars = index.getLeaves(clusterId, Infinity).map(({ properties }) => properties.bar);
+  const region = getRegionContaining(bars, MIN_EXPANSION_RADIUS_M);
+  return { ...region, latDelta: region.latDelta * 1.5, lonDelta: region.lonDelta * 1.5 };
+}
