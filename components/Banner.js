@@ -1,0 +1,74 @@
+import CircleAlert from 'lucide-react-native/icons/circle-alert';
+import CircleCheck from 'lucide-react-native/icons/circle-check';
+import Info from 'lucide-react-native/icons/info';
+import Snowflake from 'lucide-react-native/icons/snowflake';
+import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
+import X from 'lucide-react-native/icons/x';
+import { StyleSheet, View } from 'react-native';
+import { colors, getTint, radius, sizes, spacing } from '../styles';
+import IconButton from './IconButton';
+import Text from './Text';
+import Touchable from './Touchable';
+
+export const TONES = {
+  info: { color: colors.textAccent, icon: Info },
+  success: { color: colors.success, icon: CircleCheck },
+  warning: { color: colors.warning, icon: TriangleAlert },
+  danger: { color: colors.danger, icon: CircleAlert },
+  frozen: { color: colors.frozen, icon: Snowflake },
+};
+
+/** An inline message. `tone` is a key of TONES. */
+export default function Banner({
+  message,
+  tone = 'info',
+  icon: Icon = TONES[tone].icon,
+  actionLabel,
+  onAction,
+  onDismiss,
+  style,
+}) {
+  const { color } = TONES[tone];
+  return (
+    <View style={[styles.banner, { backgroundColor: getTint(color) }, style]}>
+      <Icon size={18} color={color} />
+      <Text role="alert" variant="smallStrong" color={color} style={styles.message}>
+        {message}
+      </Text>
+      {actionLabel ? (
+        <Touchable onPress={onAction} style={styles.action}>
+          <Text variant="smallStrong">{actionLabel}</Text>
+        </Touchable>
+      ) : null}
+      {onDismiss && (
+        <IconButton
+          icon={X}
+          label="Dismiss"
+          variant="plain"
+          color={color}
+          onPress={onDismiss}
+          style={styles.dismiss}
+        />
+      )}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  banner: {
+    minHeight: sizes.touchTarget,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.sm,
+    paddingHorizontal: spacing.md,
+    borderRadius: radius.tile,
+  },
+  message: { flex: 1, paddingVertical: spacing.md },
+  action: {
+    minHeight: sizes.touchTarget,
+    minWidth: sizes.touchTarget,
+    alignItems: 'center',
+    justifyContent: 'center',
+  },
+  dismiss: { marginRight: -spacing.md },
+});

@@ -1,0 +1,74 @@
+import ChevronRight from 'lucide-react-native/icons/chevron-right';
+import { StyleSheet, View } from 'react-native';
+import { colors, radius, sizes, spacing } from '../styles';
+import Text from './Text';
+import Touchable from './Touchable';
+
+/**
+ * `left` and `right` are nodes inside the pressable area; `actions` holds buttons outside it.
+ * `card` draws the row as a card. A pressable row with neither `right` nor `actions` has a chevron.
+ */
+export default function ListRow({
+  title,
+  titleColor,
+  subtitle,
+  subtitleColor = colors.textMuted,
+  icon: Icon,
+  iconColor = colors.textMuted,
+  left,
+  right,
+  actions,
+  card = false,
+  divider = false,
+  chevron,
+  style,
+  ...pressableProps
+}) {
+  const Body = pressableProps.onPress ? Touchable : View;
+  const hasChevron = chevron ?? (Boolean(pressableProps.onPress) && !right && !actions);
+
+  return (
+    <View style={[styles.row, card && styles.card, divider && styles.divider, style]}>
+      <Body style={[styles.body, card && styles.cardBody]} {...pressableProps}>
+        {Icon && <Icon size={22} color={iconColor} />}
+        {left}
+        <View style={styles.text}>
+          <Text variant="bodyStrong" color={titleColor} numberOfLines={2}>
+            {title}
+          </Text>
+          {subtitle ? (
+            <Text variant="small" color={subtitleColor}>
+              {subtitle}
+            </Text>
+          ) : null}
+        </View>
+        {right}
+        {hasChevron && <ChevronRight size={sizes.icon} color={colors.textMuted} />}
+      </Body>
+      {actions && <View style={[styles.actions, card && styles.cardActions]}>{actions}</View>}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: { flexDirection: 'row', alignItems: 'center' },
+  card: {
+    borderWidth: 1,
+    borderColor: colors.border,
+    borderRadius: radius.card,
+    backgroundColor: colors.surface,
+  },
+  divider: { borderBottomWidth: 1, borderBottomColor: colors.border },
+  body: {
+    flex: 1,
+    minHeight: sizes.control,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.md,
+    paddingVertical: spacing.md,
+  },
+  cardBody: { paddingHorizontal: spacing.lg, paddingVertical: 14 },
+  text: { flex: 1 },
+  actions: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm, marginLeft: spacing.sm },
+  cardActions: { marginLeft: 0, paddingRight: spacing.md },
+});

@@ -1,0 +1,20 @@
+import { Text as NativeText } from 'react-native';
+import { colors, typography } from '../styles';
+
+// Headings are already large, so they grow less than body text with the system font scale.
+const MAX_FONT_SCALE = { display: 1.3, largeTitle: 1.4, title: 1.5 };
+
+/** `variant` is a key of `typography`. `muted` is short for `color={colors.textMuted}`. */
+export default function Text({ variant = 'body', muted, color, align, style, ...textProps }) {
+  return (
+    <NativeText
+      maxFontSizeMultiplier={MAX_FONT_SCALE[variant] ?? 2}
+      style={[
+        typography[variant],
+        { color: color ?? (muted ? colors.textMuted : colors.text), textAlign: align },
+        style,
+      ]}
+      {...textProps}
+    />
+  );
+}
