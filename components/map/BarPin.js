@@ -1,4 +1,4 @@
-import { getBarKind } from '../../constants/barKinds';
+import { BAR_KINDS } from '../../constants/barKinds';
 import { useServices } from '../../context/ServicesContext';
 import { colors } from '../../styles';
 import MarkerDisc from './MarkerDisc';
@@ -7,7 +7,7 @@ import { memoByValue } from './memoByValue';
 
 function BarPin({ bar, isSelected = false, onPress }) {
   const { Marker } = useServices().map;
-  const { icon: Icon, color, label } = getBarKind(bar.kind);
+  const { icon: Icon, color, label } = BAR_KINDS[bar.kind];
   return (
     <Marker
       point={bar}
