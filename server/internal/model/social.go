@@ -16,6 +16,8 @@ type Notification struct {
 	Text      string
 	IsRead    bool
 	CreatedAt time.Time
+
+	Actor *User
 }
 
 // Report is a user's complaint to the operator about a user, a bar or a photo.

@@ -1,0 +1,93 @@
+// Package session issues and verifies revocable session tokens. A token is a JWT that names a row of the
+// sessions table, and is valid only while that row exists.
+package session
+
+import (
+	"context"
+	"database/sql"
+	"errors"
+	"fmt"
+	"time"
+
+	"github.com/golang-jwt/jwt/v5"
+	"github.com/google/uuid"
+	"gorm.io/gorm"
+
+	"hopline/internal/apperror"
+	"hopline/internal/clock"
+	"hopline/internal/model"
+)
+
+// Lifetime is the time from sign-in until a session expires.
+const Lifetime = 180 * 24 * time.Hour
+
+// ErrInvalid is returned for a malformed, forged, expired or revoked token.
+var ErrInvalid = apperror.Unauthorized("unauthorized", "Your session has ended. Sign in again.")
+
+// Identity is the caller that a verified token stands for.
+type Identity struct {
+	UserID    uuid.UUID
+	SessionID uuid.UUID
+}
+
+// Service creates, verifies and revokes sessions.
+type Service struct {
+	DB     *gorm.DB
+	Clock  clock.Clock
+	Secret []byte
+}
+
+// Create starts a session for userID and returns its token.
+func (s *Service) Create(ctx context.Context, userID uuid.UUID) (string, error) {
+	return s.CreateInTransaction(s.DB.WithContext(ctx), userID, s.Clock.Now())
+}
+
+// CreateInTransaction is Create within the caller's transaction.
+func (s *Service) CreateInTransaction(tx *gorm.DB, userID uuid.UUID, now time.Time) (string, error) {
+	row := model.Session{ID: uuid.New(), UserID: userID, CreatedAt: now, ExpiresAt: now.Add(Lifetime)}
+	if err := tx.Create(&row).Error; err != nil {
+		return "", fmt.Errorf("insert session: %w", err)
+	}
+	return jwt.NewWithClaims(jwt.SigningMethodHS256, jwt.RegisteredClaims{
+		ID:        row.ID.String(),
+		Subject:   userID.String(),
+		ExpiresAt: jwt.NewNumericDate(row.ExpiresAt),
+	}).SignedString(s.Secret)
+}
+
+// Verify returns the identity behind token, or ErrInvalid. A database failure is returned as such, so that an
+// outage does not sign users out.
+func (s *Service) Verify(ctx context.Context, token string) (Identity, error) {
+	var claims jwt.RegisteredClaims
+	_, err := jwt.ParseWithClaims(token, &claims, func(*jwt.Token) (any, error) { return s.Secret, nil },
+		jwt.WithValidMethods([]string{jwt.SigningMethodHS256.Alg()}),
+		jwt.WithExpirationRequired(),
+		jwt.WithTimeFunc(s.Clock.Now))
+	if err != nil {
+		return Identity{}, ErrInvalid
+	}
+	sessionID, err := uuid.Parse(claims.ID)
+	if err != nil {
+		return Identity{}, ErrInvalid
+	}
+
+	identity := Identity{SessionID: sessionID}
+	err = s.DB.WithContext(ctx).Raw("SELECT user_id FROM sessions WHERE id = ?", sessionID).Row().Scan(&identity.UserID)
+	if errors.Is(err, sql.ErrNoRows) {
+		return Identity{}, ErrInvalid
+	}
+	if err != nil {
+		return Identity{}, fmt.Errorf("load session: %w", err)
+	}
+	return identity, nil
+}
+
+// Revoke ends one session.
+func (s *Service) Revoke(ctx context.Context, sessionID uuid.UUID) error {
+	return s.DB.WithContext(ctx).Delete(&model.Session{ID: sessionID}).Error
+}
+
+// DeleteExpired removes the sessions past their lifetime.
+func (s *Service) DeleteExpired(ctx context.Context) error {
+	return s.DB.WithContext(ctx).Where("expires_at <= ?", s.Clock.Now()).Delete(&model.Session{}).Error
+}
