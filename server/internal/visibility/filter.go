@@ -1,0 +1,103 @@
+// Package visibility applies rules.GetVisibility to queries that span crawls, such as the feed.
+package visibility
+
+import (
+	"fmt"
+	"time"
+
+	"github.com/google/uuid"
+	"gorm.io/gorm"
+	"gorm.io/gorm/clause"
+
+	"hopline/internal/crawlstore"
+	"hopline/internal/model"
+	"hopline/internal/rules"
+)
+
+// Filter holds what one viewer may not see in any of their races.
+type Filter struct {
+	// HiddenStopIDs lists the stops whose bar is withheld from the viewer.
+	HiddenStopIDs []uuid.UUID
+
+	liveRaces []liveRace
+}
+
+type liveRace struct {
+	crawlID       uuid.UUID
+	startedAt     time.Time
+	hiddenStopIDs []uuid.UUID
+	hiddenBarIDs  []string
+	rivalUserIDs  []uuid.UUID
+}
+
+// LoadFilter returns the filter of viewerID at now. It costs one query for a viewer without an
+// unfinished race. A user who left or declined is covered too, since they can still join.
+func LoadFilter(db *gorm.DB, viewerID uuid.UUID, now time.Time) (Filter, error) {
+	var crawls []model.Crawl
+	err := db.Scopes(crawlstore.PreloadProgress).
+		Where("id IN (SELECT crawl_id FROM participants WHERE user_id = ? AND NOT is_route_author)", viewerID).
+		Where("mode = 'race' AND state <> 'finished'").
+		Find(&crawls).Error
+	if err != nil {
+		return Filter{}, fmt.Errorf("load the unfinished races of user %s: %w", viewerID, err)
+	}
+	var filter Filter
+	for index := range crawls {
+		crawl := &crawls[index]
+		if viewer := rules.FindParticipant(crawl, viewerID); viewer != nil && !rules.IsOverdue(crawl, now) {
+			filter.addRace(crawl, rules.GetVisibility(crawl, viewer))
+		}
+	}
+	return filter, nil
+}
+
+func (f *Filter) addRace(crawl *model.Crawl, visibility rules.Visibility) {
+	race := liveRace{crawlID: crawl.ID}
+	for _, stop := range visibility.ListHiddenStops() {
+		race.hiddenStopIDs = append(race.hiddenStopIDs, stop.ID)
+		race.hiddenBarIDs = append(race.hiddenBarIDs, stop.BarID)
+	}
+	for index := range crawl.Participants {
+		if other := &crawl.Participants[index]; other.UserID != nil && visibility.IsRival(other) {
+			race.rivalUserIDs = append(race.rivalUserIDs, *other.UserID)
+		}
+	}
+	f.HiddenStopIDs = append(f.HiddenStopIDs, race.hiddenStopIDs...)
+	if crawl.State == model.StateLive && len(race.rivalUserIDs) > 0 {
+		race.startedAt = *crawl.StartedAt
+		f.liveRaces = append(f.liveRaces, race)
+	}
+}
+
+// CheckInCondition returns a condition that holds for the rows of check_ins that the viewer may
+// see. Earlier check-ins at a hidden bar stay visible, because their absence would betray it.
+// table is the table's name or alias; it is interpolated into SQL and must be a constant.
+func (f Filter) CheckInCondition(table string) clause.Expr {
+	condition := gorm.Expr("TRUE")
+	for _, race := range f.liveRaces {
+		condition = gorm.Expr(
+			fmt.Sprintf("? AND NOT (%[1]s.bar_id IN ? AND %[1]s.user_id IN ? AND (%[1]s.occurred_at >= ? OR %[1]s.crawl_id IS NOT DISTINCT FROM ?))", table),
+			condition, race.hiddenBarIDs, race.rivalUserIDs, race.startedAt, race.crawlID)
+	}
+	return condition
+}
+
+// PhotoCondition is CheckInCondition for the rows of photos.
+func (f Filter) PhotoCondition(table string) clause.Expr {
+	condition := gorm.Expr("TRUE")
+	for _, race := range f.liveRaces {
+		condition = gorm.Expr(
+			fmt.Sprintf("? AND (%[1]s.stop_id IS NULL OR %[1]s.stop_id NOT IN ?)", table), condition, race.hiddenStopIDs)
+	}
+	return condition
+}
+
+// ScopeCheckIns returns CheckInCondition as a GORM scope.
+func (f Filter) ScopeCheckIns(table string) func(*gorm.DB) *gorm.DB {
+	return func(db *gorm.DB) *gorm.DB { return db.Where(f.CheckInCondition(table)) }
+}
+
+// ScopePhotos returns PhotoCondition as a GORM scope.
+func (f Filter) ScopePhotos(table string) func(*gorm.DB) *gorm.DB {
+	return func(db *gorm.DB) *gorm.DB { return db.Where(f.PhotoCondition(table)) }
+}
