@@ -1,0 +1,41 @@
+const { spawnSync } = require('node:child_process');
+const { once } = require('node:events');
+const net = require('node:net');
+
+const DEFAULT_POSTGRES_PORT = 5432;
+
+async function isListening(host, port) {
+  const socket = net.connect({ host, port });
+  const isConnected = await once(socket, 'connect').then(
+    () => true,
+    () => false,
+  );
+  socket.destroy();
+  return isConnected;
+}
+
+/** Throws a one-line error that names whichever of Go and PostgreSQL is missing. */
+async function checkPrerequisites(databaseUrl) {
+  if (spawnSync('go', ['version']).error) {
+    throw new Error('Go is missing: install it from https://go.dev/dl and put it on PATH.');
+  }
+  if (!URL.canParse(databaseUrl)) {
+    throw new Error('DATABASE_URL is not a URL of the form postgres://USER@HOST:PORT/DATABASE.');
+  }
+  const url = new URL(databaseUrl);
+  const port = url.port || DEFAULT_POSTGRES_PORT;
+  // Without a host the URL names a Unix socket, and the server reports any failure itself.
+  if (url.hostname && !(await isListening(url.hostname, port))) {
+    throw new Error(
+      `PostgreSQL is not running at ${url.hostname}:${port}: start it, or set DATABASE_URL.`,
+    );
+  }
+}
+
+async function checkPortIsFree(port, settingName) {
+  if (await isListening('localhost', port)) {
+    throw new Error(`Port ${port} is in use: stop what uses it, or set ${settingName}.`);
+  }
+}
+
+module.exports = { checkPortIsFree, checkPrerequisites };
