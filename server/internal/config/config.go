@@ -20,7 +20,7 @@ type Database struct {
 type Server struct {
 	Host           string         `env:"HOST"`
 	Port           int            `env:"PORT" envDefault:"4000"`
-	MetricsAddress string         `env:"METRICS_ADDRESS" envDefault:"127.0.0.1:9464"`
+	MetricsAddress string         `env:"METRICS_ADDRESS"`
 	PublicURL      string         `env:"PUBLIC_URL,notEmpty"`
 	Secret         string         `env:"SESSION_SECRET,notEmpty"`
 	ContactEmail   string         `env:"CONTACT_EMAIL,notEmpty"`
@@ -62,9 +62,8 @@ type S3 struct {
 	SecretAccessKey string `env:"S3_SECRET_ACCESS_KEY,notEmpty"`
 }
 
-// Production holds every setting of `hopline serve`.
+// Production holds the settings of `hopline serve` besides Database.
 type Production struct {
-	Database Database
 	Server   Server
 	SMTP     SMTP
 	S3       S3

@@ -1,0 +1,4 @@
+package api
+
+// AccountServices holds the services behind the account operations.
+type AccountServices struct{}

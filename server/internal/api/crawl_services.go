@@ -1,0 +1,4 @@
+package api
+
+// CrawlServices holds the services behind the crawl operations.
+type CrawlServices struct{}

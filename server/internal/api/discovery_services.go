@@ -1,0 +1,4 @@
+package api
+
+// DiscoveryServices holds the services behind the discovery operations.
+type DiscoveryServices struct{}

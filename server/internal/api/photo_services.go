@@ -1,0 +1,4 @@
+package api
+
+// PhotoServices holds the services behind the photo operations.
+type PhotoServices struct{}

@@ -1,0 +1,6 @@
+package app
+
+func (a *App) wireDiscovery() {}
+
+// wireGenerator runs after wireCrawls.
+func (a *App) wireGenerator() {}
