@@ -1,4 +1,5 @@
 import { StyleSheet, View } from 'react-native';
+import { getErrorMessage } from '../api/client';
 import { spacing } from '../styles';
 import Banner from './Banner';
 import Button from './Button';
@@ -23,7 +24,7 @@ export default function ConfirmSheet({
     <Sheet visible={visible} title={title} onClose={onClose}>
       {message ? <Text muted>{message}</Text> : null}
       {children}
-      {error ? <Banner tone="danger" message={error.message} /> : null}
+      {error ? <Banner tone="danger" message={getErrorMessage(error)} /> : null}
       <View style={styles.actions}>
         <Button
           label={confirmLabel}

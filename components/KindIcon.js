@@ -1,9 +1,9 @@
-import { BAR_KINDS } from '../constants/barKinds';
+import { getBarKind } from '../constants/barKinds';
 import { CRAWL_MODES } from '../constants/crawlModes';
 import IconTile from './IconTile';
 
 /** The tile of a bar `kind`, or of a crawl `mode`. */
 export default function KindIcon({ kind, mode, ...tileProps }) {
-  const { icon, color } = mode ? CRAWL_MODES[mode] : BAR_KINDS[kind];
+  const { icon, color } = mode ? CRAWL_MODES[mode] : getBarKind(kind);
   return <IconTile icon={icon} color={color} {...tileProps} />;
 }

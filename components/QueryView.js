@@ -1,6 +1,4 @@
-import CloudOff from 'lucide-react-native/icons/cloud-off';
 import { View } from 'react-native';
-import { colors } from '../styles';
 import ErrorState from './ErrorState';
 import SkeletonRows from './SkeletonRows';
 import StaleDataBanner from './StaleDataBanner';
@@ -16,17 +14,6 @@ export default function QueryView({ query, skeleton = <SkeletonRows />, inset, c
         <StaleDataBanner query={query} style={inset} />
         {children(query.data)}
       </>
-    );
-  }
-  if (query.fetchStatus === 'paused') {
-    return (
-      <ErrorState
-        icon={CloudOff}
-        color={colors.warning}
-        title="No signal"
-        message="This will load as soon as you are back online."
-        style={inset}
-      />
     );
   }
   if (query.isError) {

@@ -1,14 +1,12 @@
 import { BottomSheetBackdrop, BottomSheetModal, BottomSheetScrollView } from '@gorhom/bottom-sheet';
 import X from 'lucide-react-native/icons/x';
-import { createContext, useEffect, useRef } from 'react';
+import { useEffect, useRef } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import useAndroidBack from '../hooks/useAndroidBack';
 import { colors, radius, spacing } from '../styles';
 import IconButton from './IconButton';
 import Text from './Text';
-
-export const InsideSheetContext = createContext(false);
 
 const TALL_SNAP_POINTS = ['94%'];
 
@@ -38,7 +36,7 @@ function PresentedSheet({ title, subtitle, onClose, scroll = true, tall = !scrol
   }
 
   const content = (
-    <InsideSheetContext value>
+    <>
       <View style={styles.header}>
         <View style={styles.titles}>
           <Text role="heading" variant="heading">
@@ -53,7 +51,7 @@ function PresentedSheet({ title, subtitle, onClose, scroll = true, tall = !scrol
         <IconButton icon={X} label="Close" onPress={() => onClose()} />
       </View>
       {children}
-    </InsideSheetContext>
+    </>
   );
 
   return (

@@ -1,8 +1,7 @@
-import { BottomSheetTextInput } from '@gorhom/bottom-sheet';
-import { useContext, useState } from 'react';
+import { useBottomSheetInternal } from '@gorhom/bottom-sheet';
+import { useState } from 'react';
 import { StyleSheet, TextInput, View } from 'react-native';
 import { colors, fonts, radius, sizes, spacing } from '../styles';
-import { InsideSheetContext } from './Sheet';
 import Text from './Text';
 
 /**
@@ -24,9 +23,24 @@ export default function TextField({
   ...inputProps
 }) {
   const [isFocused, setIsFocused] = useState(false);
-  // A sheet moves above the keyboard only for its own input component.
-  const Input = useContext(InsideSheetContext) ? BottomSheetTextInput : TextInput;
+  // Null outside a sheet. A sheet moves above the keyboard only while it knows the focused input.
+  const keyboardState = useBottomSheetInternal(true)?.animatedKeyboardState;
   const message = error || hint;
+
+  function handleFocus(event) {
+    const target = event?.nativeEvent.target;
+    keyboardState?.set({ ...keyboardState.get(), target });
+    setIsFocused(true);
+    onFocus?.(event);
+  }
+
+  function handleBlur(event) {
+    if (keyboardState && keyboardState.get().target === event?.nativeEvent.target) {
+      keyboardState.set({ ...keyboardState.get(), target: undefined });
+    }
+    setIsFocused(false);
+    onBlur?.(event);
+  }
 
   return (
     <View style={[styles.container, style]}>
@@ -45,21 +59,15 @@ export default function TextField({
         ]}
       >
         {Icon && <Icon size={sizes.icon} color={colors.textMuted} />}
-        <Input
+        <TextInput
           aria-label={label}
           placeholderTextColor={colors.textMuted}
           selectionColor={colors.textAccent}
           keyboardAppearance="dark"
           maxFontSizeMultiplier={2}
           style={[styles.input, inputProps.multiline && styles.multiline]}
-          onFocus={(event) => {
-            setIsFocused(true);
-            onFocus?.(event);
-          }}
-          onBlur={(event) => {
-            setIsFocused(false);
-            onBlur?.(event);
-          }}
+          onFocus={handleFocus}
+          onBlur={handleBlur}
           {...inputProps}
         />
         {right}

@@ -1,6 +1,7 @@
 import { createContext, useMemo, useRef, useState } from 'react';
 import { AccessibilityInfo, KeyboardAvoidingView, StyleSheet, View } from 'react-native';
 import { Snackbar } from 'react-native-paper';
+import { getErrorMessage } from '../api/client';
 import { colors, radius, shadows, sizes, spacing, typography } from '../styles';
 import { playWarningHaptic } from '../utils/haptics';
 import { TONES } from './Banner';
@@ -25,7 +26,7 @@ export default function ToastProvider({ children }) {
     }
     function showError(error) {
       playWarningHaptic();
-      showToast(error.message, { tone: 'danger' });
+      showToast(getErrorMessage(error), { tone: 'danger' });
     }
     function showUndo(message, onUndo) {
       showToast(message, { tone: 'info', actionLabel: 'Undo', onAction: onUndo });

@@ -13,3 +13,8 @@ export const BAR_KINDS = {
   club: { label: 'Club', icon: Disc3, color: colors.club },
   other: { label: 'Other', icon: GlassWater, color: colors.textMuted },
 };
+
+/** Returns the appearance of `kind`. A kind that a newer server adds is drawn as `other`. */
+export function getBarKind(kind) {
+  return BAR_KINDS[kind] ?? BAR_KINDS.other;
+}

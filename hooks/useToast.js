@@ -4,7 +4,7 @@ import { ToastContext } from '../components/ToastProvider';
 /**
  * @returns {{
  *   showToast: (message: string, options?: {tone?: string, actionLabel?: string, onAction?: Function}) => void,
- *   showError: (error: {message: string}) => void,
+ *   showError: (error: Error) => void,
  *   showUndo: (message: string, onUndo: Function) => void,
  * }}
  */

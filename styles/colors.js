@@ -57,16 +57,17 @@ export const avatarColors = [
   '#FF9ECF',
 ];
 
-export const teamColors = [
-  '#FFB454',
-  '#4ECDC4',
-  '#FF6B6B',
-  '#D394F5',
-  '#8FD3FF',
-  '#FFE66D',
-  '#A8E58A',
-  '#FF9ECF',
-];
+/** Keyed by the API's team `color`. */
+export const teamColors = {
+  amber: '#FFB454',
+  teal: '#4ECDC4',
+  coral: '#FF6B6B',
+  violet: '#D394F5',
+  yellow: '#FFE66D',
+  blue: '#8FD3FF',
+  pink: '#FF9ECF',
+  green: '#A8E58A',
+};
 
 /** Returns `hexColor` (#RRGGBB) with the alpha channel set to `opacity` (0 to 1). */
 export function applyOpacity(hexColor, opacity) {
