@@ -121,3 +121,9 @@ export function formatRelativeTime(time, now = Date.now()) {
   else if (minutes < 24 * 60) amount = `${Math.floor(minutes / 60)} h`;
   return offsetMs < 0 ? `${amount} ago` : `in ${amount}`;
 }
+
+/** "2027-01-09": the local calendar date of `date`, as the API's `date` format. */
+export function formatIsoDate(date) {
+  const parts = [date.getFullYear(), date.getMonth() + 1, date.getDate()];
+  return parts.map((part, index) => String(part).padStart(index === 0 ? 4 : 2, '0')).join('-');
+}

@@ -1,0 +1,56 @@
+import { useState } from 'react';
+import Button from '../components/Button';
+import PageTitle from '../components/PageTitle';
+import ProfileFields, { getIncompleteReason } from '../components/profile/ProfileFields';
+import Screen from '../components/Screen';
+import WizardHeader from '../components/WizardHeader';
+import { useSignUp } from '../hooks/useSignIn';
+import { SIGN_UP_STEP_COUNT } from '../navigation/signUpRoute';
+import { avatarColors } from '../styles';
+import { playSuccessHaptic, playWarningHaptic } from '../utils/haptics';
+
+export default function CreateProfileScreen({ route }) {
+  const { signUpToken, age, displayName } = route.params;
+  const [profile, setProfile] = useState(() => ({
+    displayName: displayName ?? '',
+    username: '',
+    avatarColor: Math.floor(Math.random() * avatarColors.length),
+  }));
+  const signUp = useSignUp();
+  const incompleteReason = getIncompleteReason(profile);
+
+  function changeProfile(nextProfile) {
+    setProfile(nextProfile);
+    if (signUp.isError) signUp.reset();
+  }
+
+  function submitProfile() {
+    if (incompleteReason || signUp.isPending) return;
+    signUp.mutate(
+      { signUpToken, ...age, ...profile },
+      { onSuccess: playSuccessHaptic, onError: playWarningHaptic },
+    );
+  }
+
+  return (
+    <Screen
+      header={<WizardHeader step={SIGN_UP_STEP_COUNT} stepCount={SIGN_UP_STEP_COUNT} />}
+      footer={
+        <Button
+          label="Create account"
+          disabledReason={incompleteReason}
+          loading={signUp.isPending}
+          onPress={submitProfile}
+        />
+      }
+    >
+      <PageTitle title="Make it yours" subtitle="This is how friends see you on a crawl." />
+      <ProfileFields
+        profile={profile}
+        error={signUp.error}
+        onChange={changeProfile}
+        onSubmit={submitProfile}
+      />
+    </Screen>
+  );
+}
