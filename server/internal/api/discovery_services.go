@@ -1,4 +1,14 @@
 package api
 
+import (
+	"hopline/internal/bar"
+	"hopline/internal/place"
+	"hopline/internal/route"
+)
+
 // DiscoveryServices holds the services behind the discovery operations.
-type DiscoveryServices struct{}
+type DiscoveryServices struct {
+	Bars   *bar.Service
+	Places *place.Service
+	Routes *route.Service
+}

@@ -1,6 +1,18 @@
 package app
 
-func (a *App) wireDiscovery() {}
+import (
+	"hopline/internal/bar"
+	"hopline/internal/place"
+	"hopline/internal/route"
+	"hopline/internal/routing"
+	"hopline/internal/usersummary"
+)
+
+func (a *App) wireDiscovery() {
+	a.API.Bars = &bar.Service{DB: a.DB, Clock: a.Clock, Users: usersummary.Builder{Signer: a.signer}}
+	a.API.Places = &place.Service{DB: a.DB, Clock: a.Clock}
+	a.API.Routes = &route.Service{DB: a.DB, Clock: a.Clock, Router: routing.NewRouter(a.DB)}
+}
 
 // wireGenerator runs after wireCrawls.
 func (a *App) wireGenerator() {}
