@@ -1,13 +1,23 @@
 import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
+import { StyleSheet, View } from 'react-native';
+import SyncBanner from '../components/offline/SyncBanner';
 import TabBar from '../components/TabBar';
 import ActivityScreen from '../screens/ActivityScreen';
 import CrawlsScreen from '../screens/CrawlsScreen';
 import DiscoverScreen from '../screens/DiscoverScreen';
 import ProfileScreen from '../screens/ProfileScreen';
+import { colors, spacing } from '../styles';
 
 const Tabs = createBottomTabNavigator();
 
-const renderTabBar = (props) => <TabBar {...props} />;
+function renderTabBar(props) {
+  return (
+    <View style={styles.footer}>
+      <SyncBanner style={styles.banner} />
+      <TabBar {...props} />
+    </View>
+  );
+}
 
 export default function HomeTabs() {
   return (
@@ -19,3 +29,8 @@ export default function HomeTabs() {
     </Tabs.Navigator>
   );
 }
+
+const styles = StyleSheet.create({
+  footer: { backgroundColor: colors.background },
+  banner: { marginHorizontal: spacing.gutter, marginVertical: spacing.sm },
+});

@@ -1,0 +1,108 @@
+// Captures the scenes in e2e/screenshots/ at each phone size, and checks each for accessibility.
+// Usage: npm run screenshots -- [--size 390x844] [AREA | AREA/SCENE]...
+const fs = require('node:fs');
+const path = require('node:path');
+const { parseArgs } = require('node:util');
+const { APP_ROOT } = require('../scripts/processes');
+const { findAccessibilityProblems } = require('./support/accessibility');
+const { launchBrowser } = require('./support/browser');
+const { runWithServers } = require('./support/environment');
+const { openPhone } = require('./support/phone');
+
+const SCENE_DIRECTORY = path.join(__dirname, 'screenshots');
+const OUTPUT_DIRECTORY = path.join(APP_ROOT, 'screenshots');
+const ANIMATION_DURATION_MS = 700;
+
+const { values: options, positionals: filters } = parseArgs({
+  allowPositionals: true,
+  options: { size: { type: 'string', multiple: true, default: ['390x844', '320x568'] } },
+});
+
+/** Each file exports `{ sceneName: async (openApp) => { … await phone.capture('name') } }`. */
+function listScenes() {
+  return fs
+    .readdirSync(SCENE_DIRECTORY)
+    .flatMap((fileName) => {
+      const area = path.basename(fileName, '.js');
+      const scenes = Object.entries(require(path.join(SCENE_DIRECTORY, fileName)));
+      return scenes.map(([name, run]) => ({ area, id: `${area}/${name}`, run }));
+    })
+    .filter(
+      ({ area, id }) => filters.length === 0 || filters.includes(area) || filters.includes(id),
+    );
+}
+
+/** Runs `scene` at `size`, and returns its problems. */
+async function captureScene(browser, scene, size) {
+  const [width, height] = size.split('x').map(Number);
+  const problems = [];
+  const phones = [];
+
+  async function capture({ page }, name) {
+    await page.waitForTimeout(ANIMATION_DURATION_MS);
+    await page.screenshot({ path: path.join(OUTPUT_DIRECTORY, size, `${scene.area}-${name}.png`) });
+    const found = await page.evaluate(findAccessibilityProblems);
+    problems.push(...found.map((problem) => `${name}: ${problem}`));
+  }
+
+  async function openApp(phoneOptions) {
+    const viewport = { width, height };
+    const phone = await openPhone(browser, { viewport, deviceScaleFactor: 2, ...phoneOptions });
+    phones.push(phone);
+    return Object.assign(phone, { capture: (name) => capture(phone, name) });
+  }
+
+  try {
+    await scene.run(openApp);
+  } catch (error) {
+    problems.push(error.stack);
+    if (phones.length > 0) await capture(phones.at(-1), 'failure');
+  }
+  for (const phone of phones) {
+    problems.push(...(await phone.getErrors()));
+    await phone.page.context().close();
+  }
+  return problems;
+}
+
+function writeContactSheet() {
+  const figures = fs
+    .readdirSync(OUTPUT_DIRECTORY, { recursive: true })
+    .filter((name) => name.endsWith('.png'))
+    .sort((a, b) => path.basename(a).localeCompare(path.basename(b)) || b.localeCompare(a))
+    .map((name) => `<figure><figcaption>${name}</figcaption><img src="${name}"></figure>`);
+  const style = `body { display: flex; flex-wrap: wrap; background: #0d0a10; color: #b8a5c4;
+    font: 12px sans-serif } figure { margin: 12px } img { zoom: 0.35; border-radius: 48px }`;
+  const filePath = path.join(OUTPUT_DIRECTORY, 'index.html');
+  fs.writeFileSync(
+    filePath,
+    `<!doctype html><title>Hopline</title><style>${style}</style>${figures.join('\n')}`,
+  );
+  console.log(`Contact sheet: ${filePath}`);
+}
+
+async function captureScenes(scenes) {
+  if (filters.length === 0) fs.rmSync(OUTPUT_DIRECTORY, { recursive: true, force: true });
+  const browser = await launchBrowser();
+  for (const size of options.size) {
+    for (const scene of scenes) {
+      const problems = await captureScene(browser, scene, size);
+      console.log(`${problems.length === 0 ? 'ok    ' : 'FAILED'} ${scene.id} at ${size}`);
+      problems.forEach((problem) => console.log(`         ${problem}`));
+      if (problems.length > 0) process.exitCode = 1;
+    }
+  }
+  await browser.close();
+  writeContactSheet();
+}
+
+async function main() {
+  const scenes = listScenes();
+  if (scenes.length === 0) throw new Error(`No scene matches ${filters.join(', ')}.`);
+  await runWithServers(() => captureScenes(scenes));
+}
+
+main().catch((error) => {
+  console.error(error);
+  process.exitCode = 1;
+});
