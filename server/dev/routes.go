@@ -22,6 +22,7 @@ func registerDevRoutes(server *app.App, mailbox *standin.Mailbox) {
 	}))
 
 	routes := server.Router.Group("/dev", requireLoopback)
+	routes.POST("/sessions", newSessionHandler(server))
 	routes.GET("/mail", func(c echo.Context) error {
 		return c.JSON(http.StatusOK, echo.Map{"items": mailbox.ListMessages(c.QueryParam("to"))})
 	})

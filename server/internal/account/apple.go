@@ -17,12 +17,12 @@ import (
 var errAppleUnavailable = apperror.Unavailable("apple_unavailable", "Sign in with Apple isn't available right now. Try again later, or use your email.")
 
 // SignInWithApple verifies an identity token and returns a session, or a sign-up token when it has no account.
-func (s *Service) SignInWithApple(ctx context.Context, input openapi.AppleSignInInput, clientIP string) (openapi.SignInResult, error) {
+func (s *Service) SignInWithApple(ctx context.Context, input openapi.AppleSignInInput, clientAddress string) (openapi.SignInResult, error) {
 	if s.Apple == nil {
 		return openapi.SignInResult{}, apperror.Invalid("apple_not_configured", "Sign in with Apple isn't set up on this server. Use your email instead.")
 	}
 	now := s.Clock.Now()
-	if err := clientSignInLimit.Consume(s.DB.WithContext(ctx), clientIP, now); err != nil {
+	if err := clientSignInLimit.Consume(s.DB.WithContext(ctx), clientAddress, now); err != nil {
 		return openapi.SignInResult{}, err
 	}
 	identity, err := s.Apple.Verify(ctx, input.IdentityToken, input.Nonce)

@@ -50,13 +50,13 @@ var (
 
 // RequestEmailCode sends a new sign-in code, which replaces any earlier one. It never reads the users table, so
 // neither its result nor its duration tells whether the address has an account.
-func (s *Service) RequestEmailCode(ctx context.Context, emailInput, clientIP string) error {
+func (s *Service) RequestEmailCode(ctx context.Context, emailInput, clientAddress string) error {
 	email, err := parseEmail(emailInput)
 	if err != nil {
 		return err
 	}
 	now := s.Clock.Now()
-	if err := clientCodeLimit.Consume(s.DB.WithContext(ctx), clientIP, now); err != nil {
+	if err := clientCodeLimit.Consume(s.DB.WithContext(ctx), clientAddress, now); err != nil {
 		return err
 	}
 	if err := addressCodeLimit.Consume(s.DB.WithContext(ctx), email, now); err != nil {
@@ -77,13 +77,13 @@ func (s *Service) RequestEmailCode(ctx context.Context, emailInput, clientIP str
 }
 
 // VerifyEmailCode consumes a code and returns a session, or a sign-up token when the address has no account.
-func (s *Service) VerifyEmailCode(ctx context.Context, input openapi.EmailVerificationInput, clientIP string) (openapi.SignInResult, error) {
+func (s *Service) VerifyEmailCode(ctx context.Context, input openapi.EmailVerificationInput, clientAddress string) (openapi.SignInResult, error) {
 	email, err := parseEmail(input.Email)
 	if err != nil {
 		return openapi.SignInResult{}, err
 	}
 	now := s.Clock.Now()
-	if err := clientSignInLimit.Consume(s.DB.WithContext(ctx), clientIP, now); err != nil {
+	if err := clientSignInLimit.Consume(s.DB.WithContext(ctx), clientAddress, now); err != nil {
 		return openapi.SignInResult{}, err
 	}
 	codeHash := s.hashCode(email, normalizeCode(input.Code))

@@ -14,6 +14,11 @@ func SelectFriendIDs(userID uuid.UUID) clause.Expr {
 	return gorm.Expr("SELECT friend_id FROM friend_pairs WHERE user_id = ?", userID)
 }
 
+// SelectSelfAndFriendIDs returns a subquery of userID and the ids of their accepted friends.
+func SelectSelfAndFriendIDs(userID uuid.UUID) clause.Expr {
+	return gorm.Expr("? UNION ALL SELECT ?::uuid", SelectFriendIDs(userID), userID)
+}
+
 // SelectBlockedIDs returns a subquery of the ids of the users who blocked userID or whom userID blocked.
 func SelectBlockedIDs(userID uuid.UUID) clause.Expr {
 	return gorm.Expr("SELECT other_id FROM blocked_pairs WHERE user_id = ?", userID)
