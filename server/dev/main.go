@@ -34,6 +34,12 @@ func runServer(ctx context.Context) (err error) {
 	}
 	slog.SetLogLoggerLevel(settings.LogLevel)
 
+	if settings.IsTemporary {
+		if err := useTemporaryStorage(&settings); err != nil {
+			return err
+		}
+		defer func() { err = errors.Join(err, removeTemporaryStorage(settings)) }()
+	}
 	if err := database.CreateIfMissing(ctx, settings.Database.URL); err != nil {
 		return err
 	}

@@ -20,6 +20,8 @@ type devSettings struct {
 	HasDemoData   bool       `env:"DEMO_DATA" envDefault:"true"`
 	LogLevel      slog.Level `env:"LOG_LEVEL" envDefault:"warn"`
 	DataDirectory string     `env:"DEV_DATA_DIRECTORY"`
+	// IsTemporary replaces the database with a new one on the same server, which is dropped on exit.
+	IsTemporary bool `env:"TEMPORARY_DATABASE"`
 }
 
 // loadSettings reads the environment over defaults that suit a developer's machine.

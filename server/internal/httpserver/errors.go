@@ -31,7 +31,7 @@ func writeError(err error, c echo.Context) {
 	if c.Response().Committed {
 		return
 	}
-	status, body := mapError(err)
+	status, body := MapError(err)
 	if errors.Is(err, context.Canceled) {
 		status = statusClientClosedRequest
 	}
@@ -39,8 +39,8 @@ func writeError(err error, c echo.Context) {
 	_ = c.JSON(status, body)
 }
 
-// mapError is the only mapping from errors to HTTP replies.
-func mapError(err error) (int, openapi.Error) {
+// MapError is the only mapping from errors to HTTP replies.
+func MapError(err error) (int, openapi.Error) {
 	if appError, ok := errors.AsType[*apperror.Error](err); ok {
 		return statusByKind[appError.Kind], openapi.Error{Code: appError.Code, Message: appError.Message}
 	}

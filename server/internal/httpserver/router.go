@@ -19,9 +19,9 @@ import (
 
 const (
 	requestTimeout = 15 * time.Second
-	// uploadTimeout includes the time in which the phone sends the file.
-	uploadTimeout = 2 * time.Minute
-	maxBodySize   = "128KiB"
+	// transferTimeout includes the time in which the phone sends or receives a photo.
+	transferTimeout = 2 * time.Minute
+	maxBodySize     = "128KiB"
 	// maxUploadSize leaves room for the multipart fields around a 10 MiB file.
 	maxUploadSize = "11MiB"
 )
@@ -42,6 +42,7 @@ func NewRouter(options Options) (*echo.Echo, error) {
 		return nil, err
 	}
 	isNotUpload := func(c echo.Context) bool { return !operations.isUpload(c) }
+	isTransfer := func(c echo.Context) bool { return operations.isUpload(c) || isMediaRequest(c) }
 
 	router := echo.New()
 	router.HTTPErrorHandler = writeError
@@ -52,13 +53,25 @@ func NewRouter(options Options) (*echo.Echo, error) {
 		middleware.RecoverWithConfig(middleware.RecoverConfig{DisableErrorHandler: true, DisableStackAll: true}),
 		middleware.BodyLimitWithConfig(middleware.BodyLimitConfig{Limit: maxBodySize, Skipper: operations.isUpload}),
 		middleware.BodyLimitWithConfig(middleware.BodyLimitConfig{Limit: maxUploadSize, Skipper: isNotUpload}),
-		middleware.ContextTimeoutWithConfig(middleware.ContextTimeoutConfig{Timeout: requestTimeout, Skipper: operations.isUpload}),
-		middleware.ContextTimeoutWithConfig(middleware.ContextTimeoutConfig{Timeout: uploadTimeout, Skipper: isNotUpload}),
+		limitDuration(isTransfer),
 		middleware.GzipWithConfig(middleware.GzipConfig{Level: 1, MinLength: 4096, Skipper: isMediaRequest}),
 		identifyCaller(operations, options.Authenticate),
 		validateRequests(operations),
 	)
 	return router, nil
+}
+
+func limitDuration(isTransfer func(echo.Context) bool) echo.MiddlewareFunc {
+	return func(next echo.HandlerFunc) echo.HandlerFunc {
+		handleTransfer := middleware.ContextTimeout(transferTimeout)(next)
+		handleRequest := middleware.ContextTimeout(requestTimeout)(next)
+		return func(c echo.Context) error {
+			if isTransfer(c) {
+				return handleTransfer(c)
+			}
+			return handleRequest(c)
+		}
+	}
 }
 
 func isMediaRequest(c echo.Context) bool {

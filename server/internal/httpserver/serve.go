@@ -19,8 +19,8 @@ func Serve(ctx context.Context, listener net.Listener, handler http.Handler) err
 	server := &http.Server{
 		Handler:           handler,
 		ReadHeaderTimeout: readHeaderTimeout,
-		ReadTimeout:       uploadTimeout,
-		WriteTimeout:      uploadTimeout + requestTimeout,
+		ReadTimeout:       transferTimeout,
+		WriteTimeout:      transferTimeout + requestTimeout,
 		IdleTimeout:       idleTimeout,
 		MaxHeaderBytes:    maxHeaderBytes,
 	}
