@@ -1,4 +1,12 @@
 package api
 
-// PhotoServices holds the services behind the photo operations.
-type PhotoServices struct{}
+import (
+	"hopline/internal/homesafe"
+	"hopline/internal/photo"
+)
+
+// PhotoServices holds the services behind the photo and home-safe operations.
+type PhotoServices struct {
+	Photos   *photo.Service
+	HomeSafe *homesafe.Service
+}
