@@ -2,6 +2,7 @@ package api
 
 import (
 	"hopline/internal/bar"
+	"hopline/internal/clue"
 	"hopline/internal/place"
 	"hopline/internal/route"
 )
@@ -9,6 +10,7 @@ import (
 // DiscoveryServices holds the services behind the discovery operations.
 type DiscoveryServices struct {
 	Bars   *bar.Service
+	Clues  *clue.Service
 	Places *place.Service
 	Routes *route.Service
 }

@@ -11,3 +11,9 @@ func (s *Server) ComputeRoute(ctx context.Context, request openapi.ComputeRouteR
 	route, err := s.Routes.Compute(ctx, getUserID(ctx), *request.Body)
 	return openapi.ComputeRoute200JSONResponse(route), err
 }
+
+// DraftClues handles POST /clue-drafts.
+func (s *Server) DraftClues(ctx context.Context, request openapi.DraftCluesRequestObject) (openapi.DraftCluesResponseObject, error) {
+	drafts, err := s.Clues.Draft(ctx, getUserID(ctx), request.Body.BarIds)
+	return openapi.DraftClues200JSONResponse(drafts), err
+}

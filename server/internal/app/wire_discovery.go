@@ -2,6 +2,7 @@ package app
 
 import (
 	"hopline/internal/bar"
+	"hopline/internal/clue"
 	"hopline/internal/place"
 	"hopline/internal/route"
 	"hopline/internal/routing"
@@ -10,6 +11,7 @@ import (
 
 func (a *App) wireDiscovery() {
 	a.API.Bars = &bar.Service{DB: a.DB, Clock: a.Clock, Users: usersummary.Builder{Signer: a.signer}}
+	a.API.Clues = &clue.Service{DB: a.DB, Clock: a.Clock}
 	a.API.Places = &place.Service{DB: a.DB, Clock: a.Clock}
 	a.API.Routes = &route.Service{DB: a.DB, Clock: a.Clock, Router: routing.NewRouter(a.DB)}
 }

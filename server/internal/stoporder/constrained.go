@@ -6,7 +6,7 @@ import (
 )
 
 // FindShortestAllowed returns the shortest order whose every prefix isAllowed accepts, or nil when
-// there is none. isAllowed is called with a prefix only after it has accepted the shorter ones, and
+// there is none. isAllowed sees the prefixes depth first, each only after accepting its parent, and
 // must not keep the slice. The search is exhaustive apart from pruning, so it suits up to 8 stops.
 func FindShortestAllowed(distancesM [][]int, isAllowed func(prefix []int) bool) []int {
 	stopCount := len(distancesM)
