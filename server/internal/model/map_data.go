@@ -66,7 +66,7 @@ type Place struct {
 	ID   string
 	Kind string
 	Name string
-	// Region is a town's state or province, and the town of a neighbourhood or station.
+	// Region is the state or province. A neighbourhood or station takes that of the nearest town.
 	Region     string
 	Country    string
 	Lat        float64
