@@ -15,6 +15,7 @@ import (
 	"hopline/dev/standin"
 	"hopline/internal/app"
 	"hopline/internal/database"
+	"hopline/internal/osmimport"
 )
 
 func main() {
@@ -51,6 +52,9 @@ func runServer(ctx context.Context) (err error) {
 	if err := database.Migrate(ctx, db); err != nil {
 		return err
 	}
+	if err := osmimport.LoadStarterDataset(ctx, db); err != nil {
+		return err
+	}
 
 	mailbox := &standin.Mailbox{OnSend: printMessage}
 	dependencies, err := newDependencies(ctx, settings, db, mailbox)
@@ -60,6 +64,11 @@ func runServer(ctx context.Context) (err error) {
 	server, err := app.New(settings.Server, dependencies)
 	if err != nil {
 		return err
+	}
+	if settings.HasDemoData {
+		if err := loadDemoData(ctx, server); err != nil {
+			return fmt.Errorf("load demo data: %w", err)
+		}
 	}
 	registerDevRoutes(server, mailbox)
 	return server.Run(ctx)

@@ -25,6 +25,7 @@ func main() {
 		Commands: []*cli.Command{
 			newServeCommand(),
 			newMigrateCommand(),
+			newImportOSMCommand(),
 		},
 	}
 	ctx, stop := signal.NotifyContext(context.Background(), os.Interrupt, syscall.SIGTERM)

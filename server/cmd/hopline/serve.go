@@ -16,6 +16,7 @@ import (
 	"hopline/internal/jobs"
 	"hopline/internal/mail"
 	"hopline/internal/objectstore"
+	"hopline/internal/osmimport"
 )
 
 func newServeCommand() *cli.Command {
@@ -36,6 +37,9 @@ func newServeCommand() *cli.Command {
 				return err
 			}
 			return useDatabase(ctx, func(db *gorm.DB) error {
+				if err := osmimport.LoadStarterDataset(ctx, db); err != nil {
+					return err
+				}
 				dependencies.DB = db
 				server, err := app.New(settings.Server, dependencies)
 				if err != nil {

@@ -54,7 +54,7 @@ func NewRouter(options Options) (*echo.Echo, error) {
 		middleware.BodyLimitWithConfig(middleware.BodyLimitConfig{Limit: maxBodySize, Skipper: operations.isUpload}),
 		middleware.BodyLimitWithConfig(middleware.BodyLimitConfig{Limit: maxUploadSize, Skipper: isNotUpload}),
 		limitDuration(isTransfer),
-		middleware.GzipWithConfig(middleware.GzipConfig{Level: 1, MinLength: 4096, Skipper: isMediaRequest}),
+		middleware.GzipWithConfig(middleware.GzipConfig{Level: 1, MinLength: 900, Skipper: isMediaRequest}),
 		identifyCaller(operations, options.Authenticate),
 		validateRequests(operations),
 	)

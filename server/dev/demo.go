@@ -1,0 +1,19 @@
+package main
+
+import (
+	"context"
+
+	"hopline/internal/app"
+	"hopline/internal/model"
+)
+
+// loadDemoData fills a database that has no users yet.
+func loadDemoData(ctx context.Context, server *app.App) error {
+	db := server.DB.WithContext(ctx)
+	var userCount int64
+	if err := db.Model(&model.User{}).Count(&userCount).Error; err != nil || userCount > 0 {
+		return err
+	}
+	_, err := createDemoUsers(db, server.Clock.Now())
+	return err
+}
