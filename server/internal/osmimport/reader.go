@@ -80,6 +80,10 @@ func scanPBF(ctx context.Context, input io.Reader, current pass) (time.Time, err
 	if header == nil || slices.Contains(header.RequiredFeatures, "HistoricalInformation") {
 		return time.Time{}, errors.New("the PBF file is not a snapshot: it has no header or holds edit history")
 	}
+	// osmpbf panics on the sparse node encoding.
+	if !slices.Contains(header.RequiredFeatures, "DenseNodes") {
+		return time.Time{}, errors.New("the PBF file does not use dense nodes; rewrite it with `osmium cat`")
+	}
 	for scanner.Scan() {
 		current.visit(scanner.Object())
 	}
