@@ -1,4 +1,4 @@
-import { useInfiniteQuery, useMutation, useQuery, useQueryClient } from '@tanstack/react-query';
+import { useMutation, useQuery, useQueryClient } from '@tanstack/react-query';
 
 import {
   createCrawl,
@@ -10,6 +10,8 @@ import {
   updateCrawl,
 } from '../api/crawls';
 import { useServices } from '../context/ServicesContext';
+import { addStop, toCrawlInput, toPlan } from '../utils/plan';
+import { usePagedQuery } from './usePagedQuery';
 
 export const crawlKeys = {
   all: ['crawls'],
@@ -30,17 +32,8 @@ export function useActiveCrawls(options) {
 
 /** Pages through the user's `finished` or `cancelled` crawls. `data` is one flat list. */
 export function usePastCrawls(state = 'finished', options) {
-  return useInfiniteQuery({
-    queryKey: crawlKeys.list(state),
-    queryFn: ({ pageParam }) => listCrawls({ state, cursor: pageParam ?? undefined }),
-    initialPageParam: null,
-    getNextPageParam: (page) => page.nextCursor,
-    select: flattenPages,
-    ...options,
-  });
+  return usePagedQuery(crawlKeys.list(state), (cursor) => listCrawls({ state, cursor }), options);
 }
-
-const flattenPages = ({ pages }) => pages.flatMap((page) => page.items);
 
 export function useCrawl(crawlId, options) {
   return useQuery({
@@ -81,6 +74,20 @@ export function useSaveCrawl() {
   return useCrawlMutation(({ crawlId, version, input }) =>
     crawlId ? updateCrawl(crawlId, { ...input, version }) : createCrawl(input),
   );
+}
+
+/** Appends `bar` to the latest version of a crawl. Resolves to `{ isAdded }`, false if it is there. */
+export function useAddBarToCrawl() {
+  const saveCrawl = useSaveCrawl();
+  return useMutation({
+    async mutationFn({ crawlId, bar }) {
+      const crawl = await getCrawl(crawlId);
+      if (crawl.stops.some((stop) => stop.barId === bar.id)) return { isAdded: false };
+      const input = toCrawlInput(addStop(toPlan(crawl), bar));
+      await saveCrawl.mutateAsync({ crawlId, version: crawl.version, input });
+      return { isAdded: true };
+    },
+  });
 }
 
 export const usePublishCrawl = () =>

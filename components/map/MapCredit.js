@@ -1,15 +1,17 @@
-import { Linking, Pressable, StyleSheet, Text } from 'react-native';
+import { Pressable, StyleSheet, Text } from 'react-native';
 
+import { useOpenLink } from '../../hooks/useOpenLink';
 import { applyOpacity, colors, radius, sizes, spacing, typography } from '../../styles';
 
 const LICENCE_URL = 'https://www.openstreetmap.org/copyright';
 
 /** Sits on the right, because Apple and Google draw their own logo on the left. */
 export default function MapCredit({ bottom }) {
+  const openLink = useOpenLink();
   return (
     <Pressable
       accessibilityRole="link"
-      onPress={() => Linking.openURL(LICENCE_URL)}
+      onPress={() => openLink(LICENCE_URL)}
       style={({ pressed }) => [styles.link, { bottom }, pressed && styles.pressed]}
     >
       <Text maxFontSizeMultiplier={1.3} style={styles.text}>

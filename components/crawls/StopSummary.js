@@ -1,0 +1,37 @@
+import { StyleSheet, View } from 'react-native';
+
+import { colors, spacing } from '../../styles';
+import { formatStopSlot } from '../../utils/stopText';
+import Tag from '../Tag';
+import Text from '../Text';
+import StopBadge from './StopBadge';
+
+/** The number, name, time and par of a stop, laid out for a row. `children` go under the time. */
+export default function StopSummary({ stop, number, showPar, children }) {
+  return (
+    <View style={styles.row}>
+      <StopBadge number={number} isHidden={!stop.bar} />
+      <View style={styles.text}>
+        <Text variant="bodyStrong" muted={!stop.bar} numberOfLines={2} align="left">
+          {stop.bar?.name ?? `Mystery stop ${number}`}
+        </Text>
+        <Text variant="small" color={stop.isClosedOnArrival ? colors.warning : colors.textMuted}>
+          {formatStopSlot(stop)}
+        </Text>
+        {children}
+      </View>
+      {showPar && <Tag label={`Par ${stop.par}`} color={colors.success} />}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.md,
+    paddingVertical: 10,
+    paddingLeft: spacing.md,
+  },
+  text: { flex: 1 },
+});
