@@ -21,6 +21,8 @@ func registerDevRoutes(server *app.App, mailbox *standin.Mailbox) {
 		MaxAge:          3600,
 	}))
 
+	server.Router.GET("/dev/streets", newStreetsHandler(server.DB))
+
 	routes := server.Router.Group("/dev", requireLoopback)
 	routes.POST("/sessions", newSessionHandler(server))
 	routes.GET("/mail", func(c echo.Context) error {

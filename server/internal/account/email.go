@@ -78,21 +78,32 @@ func (s *Service) RequestEmailCode(ctx context.Context, emailInput, clientAddres
 
 // VerifyEmailCode consumes a code and returns a session, or a sign-up token when the address has no account.
 func (s *Service) VerifyEmailCode(ctx context.Context, input openapi.EmailVerificationInput, clientAddress string) (openapi.SignInResult, error) {
+	var result openapi.SignInResult
+	err := s.redeemEmailCode(ctx, input, clientAddress, func(tx *gorm.DB, email string, now time.Time) (err error) {
+		result, err = s.completeSignIn(tx, model.PendingSignUp{Email: &email}, now)
+		return err
+	})
+	return result, err
+}
+
+// redeemEmailCode checks a code, then deletes it and calls action in one transaction.
+func (s *Service) redeemEmailCode(
+	ctx context.Context, input openapi.EmailVerificationInput, clientAddress string,
+	action func(tx *gorm.DB, email string, now time.Time) error,
+) error {
 	email, err := parseEmail(input.Email)
 	if err != nil {
-		return openapi.SignInResult{}, err
+		return err
 	}
-	now := s.Clock.Now()
-	if err := clientSignInLimit.Consume(s.DB.WithContext(ctx), clientAddress, now); err != nil {
-		return openapi.SignInResult{}, err
+	db, now := s.DB.WithContext(ctx), s.Clock.Now()
+	if err := clientSignInLimit.Consume(db, clientAddress, now); err != nil {
+		return err
 	}
 	codeHash := s.hashCode(email, normalizeCode(input.Code))
-	if err := recordCodeAttempt(s.DB.WithContext(ctx), email, codeHash, now); err != nil {
-		return openapi.SignInResult{}, err
+	if err := recordCodeAttempt(db, email, codeHash, now); err != nil {
+		return err
 	}
-
-	var result openapi.SignInResult
-	err = s.DB.WithContext(ctx).Transaction(func(tx *gorm.DB) error {
+	return db.Transaction(func(tx *gorm.DB) error {
 		deletion := tx.Where("email = ? AND code_hash = ?", email, codeHash).Delete(&model.EmailCode{})
 		if deletion.Error != nil {
 			return fmt.Errorf("consume email code: %w", deletion.Error)
@@ -100,10 +111,8 @@ func (s *Service) VerifyEmailCode(ctx context.Context, input openapi.EmailVerifi
 		if deletion.RowsAffected == 0 {
 			return errCodeExpired
 		}
-		result, err = s.completeSignIn(tx, model.PendingSignUp{Email: &email}, now)
-		return err
+		return action(tx, email, now)
 	})
-	return result, err
 }
 
 // recordCodeAttempt counts the attempt before it compares the hashes. It must run outside a transaction, so that a

@@ -107,7 +107,7 @@ func parseDisplayName(input string) (string, error) {
 	if !strings.ContainsFunc(name, unicode.IsGraphic) || utf8.RuneCountInString(name) > maxDisplayNameLength {
 		return "", apperror.Invalid("invalid_display_name", "A display name has 1 to 40 characters.")
 	}
-	return name, namefilter.Check("display name", name)
+	return name, namefilter.CheckWithCode("display_name_not_allowed", "display name", name)
 }
 
 // loadCurrentUser returns session.ErrInvalid when the account was deleted after the request was authenticated.

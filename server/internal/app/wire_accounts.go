@@ -1,8 +1,6 @@
 package app
 
 import (
-	"time"
-
 	"hopline/internal/account"
 	"hopline/internal/friend"
 	"hopline/internal/leaderboard"
@@ -19,9 +17,9 @@ func (a *App) wireAccounts() {
 	a.API.Friends = &friend.Service{DB: a.DB, Clock: a.Clock, Users: users}
 	a.API.Notifications = &notification.Service{DB: a.DB, Clock: a.Clock, Users: users}
 
-	a.addJob("delete_expired_codes", 10*time.Minute, a.API.Accounts.DeleteExpired)
-	a.addJob("delete_expired_sessions", time.Hour, a.Sessions.DeleteExpired)
-	a.addJob("delete_expired_notifications", time.Hour, a.API.Notifications.DeleteExpired)
+	a.addJob("expire-email-codes", expiryInterval, a.API.Accounts.DeleteExpired)
+	a.addJob("expire-sessions", expiryInterval, a.Sessions.DeleteExpired)
+	a.addJob("expire-notifications", expiryInterval, a.API.Notifications.DeleteExpired)
 }
 
 // wireActivity runs last, so it can use every other service.

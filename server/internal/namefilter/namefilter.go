@@ -31,8 +31,13 @@ var (
 // Check returns a validation error when name contains an offensive word. fieldLabel names the field in the
 // user's words, such as "username" or "team name".
 func Check(fieldLabel, name string) error {
+	return CheckWithCode("name_not_allowed", fieldLabel, name)
+}
+
+// CheckWithCode is Check with an error code that identifies the field, for a form with several names.
+func CheckWithCode(code, fieldLabel, name string) error {
 	if wholeWordDetector.IsProfane(name) || embeddedWordDetector.IsProfane(name) {
-		return apperror.Invalid("name_not_allowed", "That "+fieldLabel+" contains a word we don't allow. Try another.")
+		return apperror.Invalid(code, "That "+fieldLabel+" contains a word we don't allow. Try another.")
 	}
 	return nil
 }

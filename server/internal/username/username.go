@@ -25,5 +25,5 @@ func Parse(input string) (string, error) {
 		return "", apperror.Invalid("invalid_username",
 			"A username has 3 to 20 letters, numbers, dots, dashes or underscores, and no spaces.")
 	}
-	return name, namefilter.Check("username", name)
+	return name, namefilter.CheckWithCode("username_not_allowed", "username", name)
 }
