@@ -1,0 +1,67 @@
+import { teamColors } from '../styles';
+
+/** @typedef {import('../api/schema').components['schemas']} Schemas */
+/** @typedef {ReturnType<typeof buildLiveView>} LiveView */
+
+export const findTeam = (teams, teamId) => teams.find((team) => team.id === teamId);
+
+export const isTeamFrozen = (team, now) => Date.parse(team.frozenUntil) > now;
+
+/**
+ * Resolves the ids of a LiveState into the objects that the Live Crawl components display.
+ *
+ * @param {Schemas['LiveState']} state
+ */
+export function buildLiveView(state, userId) {
+  const { crawl, race } = state;
+  const stops = crawl.stops.map((stop, index) => ({ ...stop, ...state.stops[index] }));
+  const findStop = (stopId) => stops.find((stop) => stop.id === stopId);
+  const checkInStops = state.checkInStopIds.map(findStop);
+  const members = crawl.participants.filter(({ status }) =>
+    ['joined', 'withdrawn'].includes(status),
+  );
+  const teams = (race?.teams ?? []).map((progress) => buildTeam(progress, crawl));
+  const isRacing = crawl.myStatus === 'joined';
+
+  return {
+    ...state,
+    userId,
+    isOrganiser: crawl.myRole === 'organiser',
+    stops,
+    groupStop: findStop(state.groupStopId),
+    nextStop: findStop(state.nextStopId),
+    checkInStop: checkInStops.at(-1),
+    // Where the group already is, for a user who has not checked in there.
+    catchUpStop: checkInStops.at(-2),
+    members,
+    usersById: Object.fromEntries(members.map(({ user }) => [user.id, user])),
+    teams,
+    myTeam: isRacing ? findTeam(teams, crawl.myTeamId) : undefined,
+    winnerTeam: findTeam(teams, race?.winnerTeamId),
+  };
+}
+
+function buildTeam(progress, crawl) {
+  const team = findTeam(crawl.teams, progress.teamId);
+  const users = crawl.participants
+    .filter(({ teamId, status }) => teamId === team.id && status === 'joined')
+    .map(({ user }) => user);
+  return { ...progress, ...team, color: teamColors[team.color], users };
+}
+
+/** Returns done, current, hidden or upcoming, as StopMarker and StopTrack draw them. */
+export function getStopStatus(stop, nextStop) {
+  if (stop.isReached) return 'done';
+  if (stop.id === nextStop?.id) return 'current';
+  return stop.isHidden ? 'hidden' : 'upcoming';
+}
+
+/** Returns the options of useCheckIn for the stops at which the user may check in now. */
+export function getCheckInOptions({ crawl, checkInStop, catchUpStop, myTeam }) {
+  return {
+    crawlId: crawl.id,
+    bar: checkInStop?.bar,
+    catchUpBar: catchUpStop?.bar,
+    frozenUntil: myTeam?.frozenUntil,
+  };
+}
