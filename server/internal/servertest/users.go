@@ -55,3 +55,18 @@ func (s *Server) GetLatestCode(email string) string {
 	require.NotEmpty(s.T, messages, "no message to %s", email)
 	return CodePattern.FindString(messages[0].Text)
 }
+
+// CreateFriends inserts friendCount new users, named friend1 and so on, as friends of user.
+func (s *Server) CreateFriends(user User, friendCount int) {
+	s.T.Helper()
+	require.NoError(s.T, s.DB.Exec(`
+		WITH friends AS (
+			INSERT INTO users (id, username, display_name, birth_date, country, created_at)
+			SELECT gen_random_uuid(), 'friend' || number, 'Friend ' || number, '1995-06-15', 'FI', @now
+			FROM generate_series(1, @friend_count) AS number
+			RETURNING id
+		)
+		INSERT INTO friendships (id, requester_id, addressee_id, status, created_at)
+		SELECT gen_random_uuid(), @user, id, 'accepted', @now FROM friends`,
+		map[string]any{"user": user.ID, "friend_count": friendCount, "now": s.Clock.Now()}).Error)
+}
