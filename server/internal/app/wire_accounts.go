@@ -18,7 +18,6 @@ func (a *App) wireAccounts() {
 	a.API.Notifications = &notification.Service{DB: a.DB, Clock: a.Clock, Users: users}
 
 	a.addJob("expire-email-codes", expiryInterval, a.API.Accounts.DeleteExpired)
-	a.addJob("expire-sessions", expiryInterval, a.Sessions.DeleteExpired)
 	a.addJob("expire-notifications", expiryInterval, a.API.Notifications.DeleteExpired)
 }
 
