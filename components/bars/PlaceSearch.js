@@ -1,0 +1,101 @@
+import Building2 from 'lucide-react-native/icons/building-2';
+import MapPinned from 'lucide-react-native/icons/map-pinned';
+import Search from 'lucide-react-native/icons/search';
+import SearchX from 'lucide-react-native/icons/search-x';
+import TrainFront from 'lucide-react-native/icons/train-front';
+import X from 'lucide-react-native/icons/x';
+import { useState } from 'react';
+import { Keyboard, View } from 'react-native';
+
+import { getBarKind } from '../../constants/barKinds';
+import { usePlaceSearch } from '../../hooks/usePlaces';
+import { getCountryName } from '../../utils/countries';
+import EmptyState from '../EmptyState';
+import IconButton from '../IconButton';
+import IconTile from '../IconTile';
+import ListRow from '../ListRow';
+import QueryView from '../QueryView';
+import SkeletonRows from '../SkeletonRows';
+import TextField from '../TextField';
+import BarRow from './BarRow';
+
+const MAX_QUERY_LENGTH = 100;
+// A bar further away than this shows its town instead of its status and distance.
+const LOCAL_DISTANCE_M = 15_000;
+const PLACE_ICONS = { town: Building2, neighbourhood: MapPinned, station: TrainFront };
+
+/**
+ * One search box for towns, neighbourhoods, stations and bars, ranked by nearness to `center`.
+ * `onSelect` receives an API Place. `children` show while the box is empty, and `footer` after results.
+ */
+export default function PlaceSearch({ center, autoFocus, onSelect, footer, children }) {
+  const [text, setText] = useState('');
+  const query = usePlaceSearch(text, center);
+
+  function selectPlace(place) {
+    Keyboard.dismiss();
+    setText('');
+    onSelect(place);
+  }
+
+  return (
+    <>
+      <TextField
+        label="Search a bar or place"
+        placeholder="Bar, neighbourhood or town"
+        hideLabel
+        pill
+        icon={Search}
+        value={text}
+        onChangeText={setText}
+        maxLength={MAX_QUERY_LENGTH}
+        autoFocus={autoFocus}
+        autoCorrect={false}
+        returnKeyType="search"
+        right={
+          text ? (
+            <IconButton icon={X} label="Clear search" variant="plain" onPress={() => setText('')} />
+          ) : undefined
+        }
+      />
+      {text.trim() === '' ? (
+        children
+      ) : (
+        <QueryView query={query} skeleton={<SkeletonRows card={false} />}>
+          {(places) => (
+            <View>
+              {places.map((place) => (
+                <PlaceRow key={place.id} place={place} onPress={() => selectPlace(place)} />
+              ))}
+              {places.length === 0 && (
+                <EmptyState
+                  icon={SearchX}
+                  title="Nothing by that name"
+                  message="Keep typing, or try the name of the town."
+                />
+              )}
+              {footer}
+            </View>
+          )}
+        </QueryView>
+      )}
+    </>
+  );
+}
+
+function PlaceRow({ place, onPress }) {
+  const { bar } = place;
+  if (bar?.distanceM <= LOCAL_DISTANCE_M) return <BarRow bar={bar} divider onPress={onPress} />;
+
+  const { icon, color } = bar ? getBarKind(bar.kind) : { icon: PLACE_ICONS[place.kind] };
+  const area = [place.region !== place.name && place.region, getCountryName(place.country)];
+  return (
+    <ListRow
+      title={place.name}
+      subtitle={area.filter(Boolean).join(', ')}
+      left={<IconTile icon={icon} color={color} />}
+      divider
+      onPress={onPress}
+    />
+  );
+}
