@@ -127,3 +127,8 @@ export function formatIsoDate(date) {
   const parts = [date.getFullYear(), date.getMonth() + 1, date.getDate()];
   return parts.map((part, index) => String(part).padStart(index === 0 ? 4 : 2, '0')).join('-');
 }
+
+/** "Fri", or "Friday" with `length` 'long'. `timeZone` defaults to the phone's. */
+export function formatWeekday(time, timeZone, length = 'short') {
+  return getFormatter(Intl.DateTimeFormat, { weekday: length, timeZone }).format(new Date(time));
+}
