@@ -26,5 +26,6 @@ export async function openBrowserFiles() {
     getUri: (fileName) => uris.get(fileName),
     remove: (fileName) => cache.delete(`/${fileName}`),
     createUploadPart: fetchBlob,
+    download: async (url) => URL.createObjectURL(await fetchBlob(url)),
   };
 }

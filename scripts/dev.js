@@ -11,11 +11,8 @@ const {
 } = require('./processes');
 const { checkPortIsFree, checkPrerequisites } = require('./prerequisites');
 
-const {
-  PORT = '4000',
-  METRO_PORT = '8081',
-  DATABASE_URL = 'postgres://postgres@127.0.0.1:5432/hopline_dev',
-} = process.env;
+const PORT = process.env.PORT ?? '4000';
+const METRO_PORT = process.env.METRO_PORT ?? '8081';
 
 function findLanAddress() {
   const lanInterface = Object.values(os.networkInterfaces())
@@ -47,7 +44,7 @@ async function runDev() {
   const { phone: isForPhone } = parseArgs({ options: { phone: { type: 'boolean' } } }).values;
   const apiUrl =
     process.env.PUBLIC_URL ?? `http://${isForPhone ? findLanAddress() : '127.0.0.1'}:${PORT}`;
-  await checkPrerequisites(DATABASE_URL);
+  await checkPrerequisites();
   await checkPortIsFree(PORT, 'PORT');
   await checkPortIsFree(METRO_PORT, 'METRO_PORT');
 
@@ -66,12 +63,7 @@ async function runDev() {
   }
   ['SIGINT', 'SIGTERM', 'SIGHUP'].forEach((signal) => process.on(signal, () => stopAll(0)));
 
-  const env = {
-    PORT,
-    DATABASE_URL,
-    PUBLIC_URL: apiUrl,
-    HOST: isForPhone ? '0.0.0.0' : '127.0.0.1',
-  };
+  const env = { PORT, PUBLIC_URL: apiUrl, HOST: isForPhone ? '0.0.0.0' : '127.0.0.1' };
   console.log('Building the server…');
   const server = supervise(startDevServer({ env, output: 'inherit' }));
   await waitUntilServing(`http://127.0.0.1:${PORT}/healthz`, server);

@@ -24,11 +24,11 @@ function runExpoExport(args, env) {
 }
 
 /** Builds the dev server first, because `go run` does not pass signals on to its program. */
-function startDevServer({ env, output, cwd = SERVER_ROOT }) {
+function startDevServer({ env, output }) {
   const binaryPath = path.join(SERVER_ROOT, 'bin', 'hopline-dev');
   runCommand('go', ['build', '-o', binaryPath, './dev'], { cwd: SERVER_ROOT });
   return spawn(binaryPath, {
-    cwd,
+    cwd: SERVER_ROOT,
     env: { ...process.env, ...env },
     stdio: ['ignore', output, output],
   });

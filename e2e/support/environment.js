@@ -45,17 +45,14 @@ async function startApp() {
 
 /** Starts the dev server on a database of its own, beside the one that DATABASE_URL names. */
 async function startApi() {
-  const configuredUrl = process.env.DATABASE_URL ?? 'postgres://postgres@127.0.0.1:5432/postgres';
-  await checkPrerequisites(configuredUrl);
-  const databaseUrl = new URL(configuredUrl);
+  await checkPrerequisites();
   const port = await findFreePort();
-  databaseUrl.pathname = `/hopline_e2e_${port}`;
   const url = `http://127.0.0.1:${port}`;
 
   fs.mkdirSync(OUTPUT_DIRECTORY, { recursive: true });
   const logPath = path.join(OUTPUT_DIRECTORY, `server-${port}.log`);
   const server = startDevServer({
-    env: { PORT: port, PUBLIC_URL: url, DATABASE_URL: databaseUrl.href, TEMPORARY_DATABASE: true },
+    env: { PORT: port, PUBLIC_URL: url, TEMPORARY_DATABASE: true },
     output: fs.openSync(logPath, 'w'),
   });
   await waitUntilServing(`${url}/healthz`, server).catch((error) => {
