@@ -21,6 +21,7 @@ export function createMemoryFiles() {
     getUri: (fileName) => sourceUris.get(fileName),
     remove: async (fileName) => void sourceUris.delete(fileName),
     createUploadPart: async (uri) => ({ uri, name: 'photo.jpg', type: 'image/jpeg' }),
+    download: async (_url, fileName) => `file:///cache/${fileName}`,
     getFileNames: () => [...sourceUris.keys()],
   };
 }
