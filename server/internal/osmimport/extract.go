@@ -8,6 +8,7 @@ import (
 	"github.com/paulmach/osm"
 
 	"hopline/internal/geo"
+	"hopline/internal/osmpbf"
 	"hopline/internal/streettile"
 )
 
@@ -45,9 +46,9 @@ type extract struct {
 func readExtract(ctx context.Context, reader *fileReader, isBarsOnly bool) (*extract, error) {
 	e := &extract{isBarsOnly: isBarsOnly, featuresByMember: map[osm.WayID][]*feature{}}
 	err := reader.runPass(ctx, pass{
-		description:    "Reading relations",
-		filterRelation: func(relation *osm.Relation) bool { return isFeature(relation.Tags) },
-		visit:          func(object osm.Object) { e.addRelation(object.(*osm.Relation)) },
+		description: "Reading relations",
+		filter:      osmpbf.Filter{Relation: func(relation *osm.Relation) bool { return isFeature(relation.Tags) }},
+		visit:       func(object osm.Object) { e.addRelation(object.(*osm.Relation)) },
 	})
 	if err != nil {
 		return nil, err
@@ -55,9 +56,9 @@ func readExtract(ctx context.Context, reader *fileReader, isBarsOnly bool) (*ext
 
 	err = reader.runPass(ctx, pass{
 		description: "Reading ways",
-		filterWay: func(way *osm.Way) bool {
+		filter: osmpbf.Filter{Way: func(way *osm.Way) bool {
 			return e.isStreet(way) || isFeature(way.Tags) || e.featuresByMember[way.ID] != nil
-		},
+		}},
 		visit: func(object osm.Object) { e.addWay(object.(*osm.Way)) },
 	})
 	if err != nil {
@@ -67,10 +68,10 @@ func readExtract(ctx context.Context, reader *fileReader, isBarsOnly bool) (*ext
 	e.createNodeTable()
 	err = reader.runPass(ctx, pass{
 		description: "Reading nodes",
-		filterNode: func(node *osm.Node) bool {
+		filter: osmpbf.Filter{Node: func(node *osm.Node) bool {
 			e.nodes.recordNode(node)
 			return isFeature(node.Tags)
-		},
+		}},
 		visit: func(object osm.Object) { e.addNode(object.(*osm.Node)) },
 	})
 	if err != nil {

@@ -87,17 +87,13 @@ func parseTown(fields []string) (namedPlace, error) {
 	}, errors.Join(latErr, lonErr, populationErr)
 }
 
-func storeTowns(ctx context.Context, tx pgx.Tx, towns []namedPlace) error {
+func copyTowns(ctx context.Context, tx pgx.Tx, towns []namedPlace) error {
 	columns := []string{"id", "kind", "name", "region", "country", "lat", "lon", "population", "time_zone", "fetched_at"}
 	err := copyRows(ctx, tx, "places", columns, len(towns), func(index int) []any {
 		town := towns[index]
 		return []any{town.ID, town.Kind, town.Name, town.Region, town.Country, town.Lat, town.Lon, town.Population, town.TimeZone, gazetteerSnapshotAt}
 	})
 	if err != nil {
-		return err
-	}
-	// The foreign key checks of place_names are planned from these statistics.
-	if _, err := tx.Exec(ctx, "ANALYZE places"); err != nil {
 		return err
 	}
 
@@ -107,12 +103,7 @@ func storeTowns(ctx context.Context, tx pgx.Tx, towns []namedPlace) error {
 			nameRows = append(nameRows, []any{searchName, town.ID, index == 0})
 		}
 	}
-	err = copyRows(ctx, tx, "place_names", []string{"search_name", "place_id", "is_primary"}, len(nameRows), func(index int) []any {
+	return copyRows(ctx, tx, "place_names", []string{"search_name", "place_id", "is_primary"}, len(nameRows), func(index int) []any {
 		return nameRows[index]
 	})
-	if err != nil {
-		return err
-	}
-	_, err = tx.Exec(ctx, "ANALYZE place_names")
-	return err
 }

@@ -2,26 +2,23 @@ package osmimport
 
 import (
 	"bytes"
+	"cmp"
 	"context"
 	"errors"
 	"fmt"
 	"io"
-	"runtime"
-	"slices"
 	"time"
 
 	"github.com/paulmach/osm"
-	"github.com/paulmach/osm/osmpbf"
+
+	"hopline/internal/osmpbf"
 )
 
-// pass selects the elements of one reading of the file. A nil filter skips the whole element type.
-// Filters run concurrently and must not keep their argument; visit runs in file order.
+// pass is one reading of the file. It visits the elements that its filter selects, in file order.
 type pass struct {
-	description    string
-	filterNode     func(*osm.Node) bool
-	filterWay      func(*osm.Way) bool
-	filterRelation func(*osm.Relation) bool
-	visit          func(osm.Object)
+	description string
+	filter      osmpbf.Filter
+	visit       func(osm.Object)
 }
 
 // scanFunc runs one pass over input and returns the snapshot time, which is zero when the file states none.
@@ -63,32 +60,13 @@ func (r *fileReader) runPass(ctx context.Context, current pass) error {
 	}
 	var err error
 	r.snapshotAt, err = r.scan(ctx, input, current)
-	return errors.Join(err, ctx.Err())
+	return cmp.Or(ctx.Err(), err)
 }
 
 func scanPBF(ctx context.Context, input io.Reader, current pass) (time.Time, error) {
-	scanner := osmpbf.New(ctx, input, runtime.GOMAXPROCS(0))
-	defer func() { _ = scanner.Close() }()
-	scanner.SkipNodes, scanner.FilterNode = current.filterNode == nil, current.filterNode
-	scanner.SkipWays, scanner.FilterWay = current.filterWay == nil, current.filterWay
-	scanner.SkipRelations, scanner.FilterRelation = current.filterRelation == nil, current.filterRelation
-
-	header, err := scanner.Header()
+	snapshotAt, err := osmpbf.Scan(ctx, input, current.filter, current.visit)
 	if err != nil {
-		return time.Time{}, fmt.Errorf("the PBF header is truncated or unsupported: %w", err)
+		return time.Time{}, fmt.Errorf("the PBF file is truncated, corrupt or unsupported: %w", err)
 	}
-	if header == nil || slices.Contains(header.RequiredFeatures, "HistoricalInformation") {
-		return time.Time{}, errors.New("the PBF file is not a snapshot: it has no header or holds edit history")
-	}
-	// osmpbf panics on the sparse node encoding.
-	if !slices.Contains(header.RequiredFeatures, "DenseNodes") {
-		return time.Time{}, errors.New("the PBF file does not use dense nodes; rewrite it with `osmium cat`")
-	}
-	for scanner.Scan() {
-		current.visit(scanner.Object())
-	}
-	if err := scanner.Err(); err != nil {
-		return time.Time{}, fmt.Errorf("the PBF file is truncated or corrupt: %w", err)
-	}
-	return header.ReplicationTimestamp, nil
+	return snapshotAt, nil
 }

@@ -28,6 +28,11 @@ func selectBars(features []*feature, counts *Counts) []model.Bar {
 	for _, current := range mergeDuplicates(candidates, duplicateBarRadiusM, counts) {
 		bars = append(bars, newBar(current))
 	}
+	// Rows written in this order share database pages with their neighbours, which speeds up radius queries.
+	const bandsPerDegree = 20
+	slices.SortFunc(bars, func(a, b model.Bar) int {
+		return cmp.Or(cmp.Compare(int(a.Lat*bandsPerDegree), int(b.Lat*bandsPerDegree)), cmp.Compare(a.Lon, b.Lon))
+	})
 	return bars
 }
 

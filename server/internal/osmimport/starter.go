@@ -10,6 +10,7 @@ import (
 	"gorm.io/gorm"
 
 	"hopline/data"
+	"hopline/internal/bulkload"
 )
 
 // gazetteerSourceName is the import source whose presence records that the starter dataset is loaded.
@@ -54,7 +55,8 @@ func storeGazetteer(ctx context.Context, tx pgx.Tx, townNames []string) error {
 	if err != nil {
 		return fmt.Errorf("read the gazetteer: %w", err)
 	}
-	if err := storeTowns(ctx, tx, towns); err != nil {
+	err = bulkload.Run(ctx, tx, []string{"places", "place_names"}, func() error { return copyTowns(ctx, tx, towns) })
+	if err != nil {
 		return fmt.Errorf("store the gazetteer: %w", err)
 	}
 	return nil

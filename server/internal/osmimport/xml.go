@@ -61,11 +61,11 @@ func (s *xmlScanner) readElement(element *xml.StartElement) error {
 		return s.readSnapshotTime(element, "osm_base")
 	case name == "remark":
 		return s.readRemark(element)
-	case name == "node" && s.filterNode != nil:
+	case name == "node" && s.filter.Node != nil:
 		return s.readNode(element)
-	case name == "way" && s.filterWay != nil:
+	case name == "way" && s.filter.Way != nil:
 		return s.readWay(element)
-	case name == "relation" && s.filterRelation != nil:
+	case name == "relation" && s.filter.Relation != nil:
 		return s.readRelation(element)
 	default:
 		return s.decoder.Skip()
@@ -98,7 +98,7 @@ func (s *xmlScanner) readNode(element *xml.StartElement) error {
 	if err := s.decoder.DecodeElement(&node, element); err != nil {
 		return err
 	}
-	if s.filterNode(&node) {
+	if s.filter.Node(&node) {
 		s.visit(&node)
 	}
 	return nil
@@ -113,7 +113,7 @@ func (s *xmlScanner) readWay(element *xml.StartElement) error {
 		return err
 	}
 	decoded.Bounds = decoded.Center.replaceBounds(decoded.Bounds)
-	if s.filterWay(&decoded.Way) {
+	if s.filter.Way(&decoded.Way) {
 		s.visit(&decoded.Way)
 	}
 	return nil
@@ -128,7 +128,7 @@ func (s *xmlScanner) readRelation(element *xml.StartElement) error {
 		return err
 	}
 	decoded.Bounds = decoded.Center.replaceBounds(decoded.Bounds)
-	if s.filterRelation(&decoded.Relation) {
+	if s.filter.Relation(&decoded.Relation) {
 		s.visit(&decoded.Relation)
 	}
 	return nil
