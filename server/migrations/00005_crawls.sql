@@ -72,11 +72,14 @@ CREATE TABLE participants (
     left_at         timestamptz,
     is_winner       boolean     NOT NULL,
     golf_score      integer,
+    -- A copy of crawls.finished_at for those who were members at the finish. The feed pages by it.
+    finished_at     timestamptz,
     sequence        bigint GENERATED ALWAYS AS IDENTITY,
     created_at      timestamptz NOT NULL,
     UNIQUE (crawl_id, user_id)
 );
 CREATE INDEX participants_user_idx ON participants (user_id, status) INCLUDE (crawl_id);
+CREATE INDEX participants_finished_idx ON participants (user_id, finished_at DESC, crawl_id DESC) WHERE finished_at IS NOT NULL;
 CREATE INDEX participants_team_idx ON participants (team_id) WHERE team_id IS NOT NULL;
 
 CREATE TABLE check_ins (
@@ -120,13 +123,6 @@ CREATE TABLE stop_unlocks (
 );
 CREATE INDEX stop_unlocks_crawl_idx ON stop_unlocks (crawl_id);
 CREATE INDEX stop_unlocks_stop_idx ON stop_unlocks (stop_id);
-
-CREATE TABLE guesses (
-    id         uuid PRIMARY KEY,
-    team_id    uuid        NOT NULL REFERENCES teams ON DELETE CASCADE,
-    created_at timestamptz NOT NULL
-);
-CREATE INDEX guesses_team_idx ON guesses (team_id, created_at);
 
 CREATE TABLE sabotages (
     id             uuid PRIMARY KEY,
@@ -187,5 +183,5 @@ CREATE INDEX point_events_crawl_idx ON point_events (crawl_id) WHERE crawl_id IS
 CREATE UNIQUE INDEX point_events_win_idx ON point_events (crawl_id, user_id) WHERE reason IN ('race_win', 'golf_win');
 
 -- +goose Down
-DROP TABLE point_events, positions, challenge_completions, golf_scores, sabotages, guesses, stop_unlocks, stop_visits,
+DROP TABLE point_events, positions, challenge_completions, golf_scores, sabotages, stop_unlocks, stop_visits,
     check_ins, participants, teams, stops, crawls;

@@ -2,6 +2,7 @@ package crawlstore
 
 import (
 	"fmt"
+	"time"
 
 	"github.com/google/uuid"
 	"gorm.io/gorm/clause"
@@ -20,6 +21,26 @@ func (c Change) SaveCrawl() error {
 		return fmt.Errorf("update crawl %s: %w", c.Crawl.ID, err)
 	}
 	return nil
+}
+
+// DeleteCrawl deletes the crawl and its child rows. Check-ins and points stay with their users.
+func (c Change) DeleteCrawl() error {
+	if err := c.Tx.Delete(&model.Crawl{ID: c.Crawl.ID}).Error; err != nil {
+		return fmt.Errorf("delete crawl %s: %w", c.Crawl.ID, err)
+	}
+	return nil
+}
+
+// LinkCheckIn records the participant's visit to stop at visitedAt, backed by checkIn.
+func (c Change) LinkCheckIn(participant *model.Participant, stop *model.Stop, checkIn *model.CheckIn, visitedAt time.Time) error {
+	if checkIn.CrawlID == nil {
+		if err := c.Tx.Model(checkIn).Updates(map[string]any{"crawl_id": c.Crawl.ID, "stop_id": stop.ID}).Error; err != nil {
+			return fmt.Errorf("link check-in %s to stop %s: %w", checkIn.ID, stop.ID, err)
+		}
+	}
+	return c.Upsert(&model.StopVisit{
+		StopID: stop.ID, ParticipantID: participant.ID, CrawlID: c.Crawl.ID, CheckInID: &checkIn.ID, OccurredAt: visitedAt,
+	})
 }
 
 // Upsert inserts a child row or a slice of them, or replaces the rows with the same primary key.

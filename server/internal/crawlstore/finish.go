@@ -20,6 +20,10 @@ func (c Change) Finish(finishedAt time.Time) error {
 	if err := c.SaveCrawl(); err != nil {
 		return err
 	}
+	err := c.Tx.Exec("UPDATE participants SET finished_at = ? WHERE crawl_id = ? AND status IN ?", finishedAt, c.Crawl.ID, model.MemberStatuses).Error
+	if err != nil {
+		return fmt.Errorf("set finished_at on the members of crawl %s: %w", c.Crawl.ID, err)
+	}
 	if err := c.Tx.Where("crawl_id = ?", c.Crawl.ID).Delete(&model.Position{}).Error; err != nil {
 		return fmt.Errorf("delete the positions of crawl %s: %w", c.Crawl.ID, err)
 	}

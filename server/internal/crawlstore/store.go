@@ -56,6 +56,18 @@ func (s Store) Update(ctx context.Context, crawlID uuid.UUID, apply func(Change)
 	})
 }
 
+// UpdateAsOrganiser is Update for an action that only the organiser may take, in one of allowedStates.
+func (s Store) UpdateAsOrganiser(
+	ctx context.Context, userID, crawlID uuid.UUID, allowedStates []model.CrawlState, apply func(Change) error,
+) error {
+	return s.Update(ctx, crawlID, func(change Change) error {
+		if _, err := rules.RequireOrganiserIn(change.Crawl, userID, allowedStates); err != nil {
+			return err
+		}
+		return apply(change)
+	})
+}
+
 // UpdateIn runs apply on the locked crawl within tx, then settles the crawl.
 func (s Store) UpdateIn(tx *gorm.DB, crawlID uuid.UUID, apply func(Change) error) error {
 	change, err := Lock(tx, crawlID, s.Clock.Now)
@@ -91,9 +103,8 @@ func Lock(tx *gorm.DB, crawlID uuid.UUID, getNow func() time.Time) (Change, erro
 // Find loads the crawl with every child row, as it is stored.
 func Find(db *gorm.DB, crawlID uuid.UUID) (*model.Crawl, error) {
 	var crawls []model.Crawl
-	err := db.Scopes(PreloadProgress).
+	err := db.Scopes(PreloadProgress, PreloadUsers).
 		Preload("Stops.Bar").
-		Preload("Participants.User", func(db *gorm.DB) *gorm.DB { return db.Select(usersummary.Columns) }).
 		Preload("Teams", sortBy("position")).
 		Preload("Sabotages", sortBy("created_at, id")).
 		Preload("GolfScores").
@@ -114,6 +125,11 @@ func PreloadProgress(db *gorm.DB) *gorm.DB {
 		Preload("Participants", sortBy("sequence")).
 		Preload("Visits", sortBy("sequence")).
 		Preload("Unlocks", sortBy("created_at"))
+}
+
+// PreloadUsers is a scope on crawls that loads the public profile of each participant.
+func PreloadUsers(db *gorm.DB) *gorm.DB {
+	return db.Preload("Participants.User", func(db *gorm.DB) *gorm.DB { return db.Select(usersummary.Columns) })
 }
 
 // SelectCrawlIDs returns a subquery of the ids of the crawls in which userID has one of statuses.

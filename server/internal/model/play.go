@@ -48,13 +48,6 @@ type StopUnlock struct {
 	CreatedAt time.Time `gorm:"autoCreateTime:false"`
 }
 
-// Guess is one wrong answer of a team, kept for the guess limit.
-type Guess struct {
-	ID        uuid.UUID
-	TeamID    uuid.UUID
-	CreatedAt time.Time `gorm:"autoCreateTime:false"`
-}
-
 // SabotageFreeze is the only value of Sabotage.Kind.
 const SabotageFreeze = "freeze"
 

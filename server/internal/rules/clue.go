@@ -3,7 +3,6 @@ package rules
 import (
 	"slices"
 	"strings"
-	"time"
 	"unicode/utf8"
 
 	"github.com/agnivade/levenshtein"
@@ -11,14 +10,8 @@ import (
 	"hopline/internal/textnorm"
 )
 
-// Limits of guessing a hidden stop.
-const (
-	GuessLimit  = 5
-	GuessWindow = time.Minute
-
-	// minLengthForTypo is the length of a name, in characters, from which one typo is allowed.
-	minLengthForTypo = 6
-)
+// minLengthForTypo is the length of a name, in characters, from which one typo is allowed.
+const minLengthForTypo = 6
 
 var leadingArticles = []string{
 	"the", "a", "an", "der", "die", "das", "le", "la", "les", "l", "el", "los", "las", "il", "lo", "de", "het", "o", "os",

@@ -6,6 +6,7 @@ import (
 
 	"github.com/google/uuid"
 
+	"hopline/internal/apperror"
 	"hopline/internal/model"
 )
 
@@ -35,8 +36,8 @@ type GolfStanding struct {
 }
 
 // RankGolfers returns the players, lowest score first, with equal scores sharing a rank. A player
-// is a participant with at least one entry whom the organiser has not removed. Once the crawl has
-// finished, a hole without an entry counts as skipped.
+// is a member with at least one entry. Once the crawl has finished, a hole without an entry counts
+// as skipped.
 func RankGolfers(crawl *model.Crawl) []GolfStanding {
 	entries := map[uuid.UUID]map[uuid.UUID]model.GolfScore{}
 	for _, entry := range crawl.GolfScores {
@@ -48,7 +49,7 @@ func RankGolfers(crawl *model.Crawl) []GolfStanding {
 	var standings []GolfStanding
 	for index := range crawl.Participants {
 		participant := &crawl.Participants[index]
-		if entries[participant.ID] != nil && participant.Status != model.StatusRemoved {
+		if entries[participant.ID] != nil && IsMember(participant) {
 			standings = append(standings, scoreGolfer(crawl, participant, entries[participant.ID]))
 		}
 	}
@@ -103,14 +104,13 @@ func FindGolfScore(crawl *model.Crawl, participantID, stopID uuid.UUID) *model.G
 	return nil
 }
 
-// CanOverwriteScore reports whether incoming replaces stored. After the finish nothing does. A
-// player's entry never replaces the organiser's, and otherwise the later tap wins.
-func CanOverwriteScore(crawl *model.Crawl, stored, incoming *model.GolfScore) bool {
+// CheckScoreOverwrite reports why author cannot replace stored with a later entry.
+func CheckScoreOverwrite(crawl *model.Crawl, stored *model.GolfScore, author *model.Participant) error {
 	if crawl.State == model.StateFinished {
-		return false
+		return apperror.Conflict("score_locked", "The round has finished, so the score already on the card stands.")
 	}
-	if stored.IsOrganiserEntry != incoming.IsOrganiserEntry {
-		return incoming.IsOrganiserEntry
+	if stored.IsOrganiserEntry && !IsOrganiser(crawl, author) {
+		return apperror.Conflict("score_corrected", "The organiser entered this score. Ask them to change it.")
 	}
-	return !incoming.OccurredAt.Before(stored.OccurredAt)
+	return nil
 }

@@ -75,8 +75,7 @@ func RequireViewer(crawl *model.Crawl, userID uuid.UUID) (*model.Participant, er
 	if participant == nil {
 		return nil, ErrCrawlNotFound
 	}
-	isInvited := participant.Status == model.StatusInvited &&
-		(crawl.State == model.StateUpcoming || crawl.State == model.StateLive)
+	isInvited := participant.Status == model.StatusInvited && slices.Contains(JoinableStates, crawl.State)
 	if !isInvited && !IsMember(participant) {
 		return nil, ErrCrawlNotFound
 	}
@@ -105,6 +104,15 @@ func RequireOrganiser(crawl *model.Crawl, userID uuid.UUID) (*model.Participant,
 		return nil, apperror.Forbidden("not_organiser", "Only the organiser can do that.")
 	}
 	return participant, nil
+}
+
+// RequireOrganiserIn is RequireOrganiser for an action that needs one of allowedStates.
+func RequireOrganiserIn(crawl *model.Crawl, userID uuid.UUID, allowedStates []model.CrawlState) (*model.Participant, error) {
+	organiser, err := RequireOrganiser(crawl, userID)
+	if err != nil {
+		return nil, err
+	}
+	return organiser, RequireState(crawl, allowedStates...)
 }
 
 // RequireStop returns the stop with stopID.
@@ -140,4 +148,41 @@ func HasCompletedChallenge(crawl *model.Crawl, participantID, stopID uuid.UUID) 
 	return slices.ContainsFunc(crawl.ChallengeCompletions, func(completion model.ChallengeCompletion) bool {
 		return completion.ParticipantID == participantID && completion.StopID == stopID
 	})
+}
+
+// RequireMode refuses an action of one game in a crawl of another mode.
+func RequireMode(crawl *model.Crawl, mode model.CrawlMode) error {
+	if crawl.Mode != mode {
+		return apperror.Conflict("wrong_mode", "That only works in "+string(mode)+" mode.")
+	}
+	return nil
+}
+
+// RequireOtherMember returns the participant of a user whom a request names.
+func RequireOtherMember(crawl *model.Crawl, userID uuid.UUID) (*model.Participant, error) {
+	participant := FindParticipant(crawl, userID)
+	if participant == nil || !IsMember(participant) {
+		return nil, ErrParticipantNotFound
+	}
+	return participant, nil
+}
+
+// ListInvited returns the participants who have yet to answer their invitation.
+func ListInvited(crawl *model.Crawl) []*model.Participant {
+	var invited []*model.Participant
+	for index := range crawl.Participants {
+		if participant := &crawl.Participants[index]; participant.Status == model.StatusInvited {
+			invited = append(invited, participant)
+		}
+	}
+	return invited
+}
+
+// FindStopByBar returns the stop at barID, or nil.
+func FindStopByBar(stops []model.Stop, barID string) *model.Stop {
+	index := slices.IndexFunc(stops, func(stop model.Stop) bool { return stop.BarID == barID })
+	if index < 0 {
+		return nil
+	}
+	return &stops[index]
 }

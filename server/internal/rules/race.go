@@ -136,3 +136,10 @@ func GetLaterTime(a, b time.Time) time.Time {
 	}
 	return b
 }
+
+// IsRouteAuthorRacing reports whether someone who knows the route plays for a team.
+func IsRouteAuthorRacing(crawl *model.Crawl) bool {
+	return slices.ContainsFunc(crawl.Participants, func(participant model.Participant) bool {
+		return participant.IsRouteAuthor && IsRacing(&participant)
+	})
+}

@@ -6,6 +6,7 @@ package rules
 
 import (
 	"fmt"
+	"slices"
 	"time"
 
 	"hopline/internal/apperror"
@@ -26,6 +27,16 @@ const (
 	LateArrivalWindow = time.Hour
 )
 
+// Sets of states in which an action is allowed.
+var (
+	DraftStates      = []model.CrawlState{model.StateDraft}
+	UpcomingStates   = []model.CrawlState{model.StateUpcoming}
+	LiveStates       = []model.CrawlState{model.StateLive}
+	UnstartedStates  = []model.CrawlState{model.StateDraft, model.StateUpcoming}
+	JoinableStates   = []model.CrawlState{model.StateUpcoming, model.StateLive}
+	ChangeableStates = []model.CrawlState{model.StateDraft, model.StateUpcoming, model.StateLive}
+)
+
 var stateRefusals = map[model.CrawlState]string{
 	model.StateDraft:     "This crawl is still a draft. Publish it first.",
 	model.StateUpcoming:  "This crawl is published but hasn't started yet.",
@@ -36,10 +47,8 @@ var stateRefusals = map[model.CrawlState]string{
 
 // RequireState refuses a crawl whose state is none of allowed.
 func RequireState(crawl *model.Crawl, allowed ...model.CrawlState) error {
-	for _, state := range allowed {
-		if crawl.State == state {
-			return nil
-		}
+	if slices.Contains(allowed, crawl.State) {
+		return nil
 	}
 	return apperror.Conflict("wrong_state", stateRefusals[crawl.State])
 }
@@ -52,19 +61,8 @@ func RequireMinStopCount(stopCount int) error {
 	return nil
 }
 
-// CheckPublish reports why the crawl cannot move from draft to upcoming.
-func CheckPublish(crawl *model.Crawl) error {
-	if err := RequireState(crawl, model.StateDraft); err != nil {
-		return err
-	}
-	return RequireMinStopCount(len(crawl.Stops))
-}
-
-// CheckStart reports why the crawl cannot move from upcoming to live at now.
+// CheckStart reports why an upcoming crawl cannot start at now.
 func CheckStart(crawl *model.Crawl, now time.Time) error {
-	if err := RequireState(crawl, model.StateUpcoming); err != nil {
-		return err
-	}
 	if crawl.StartAt.Sub(now) > EarlyStartWindow {
 		return apperror.Conflict("too_early", "You can start this crawl from 60 minutes before its start time.")
 	}

@@ -11,6 +11,8 @@ import (
 // Visibility says what one viewer may not see of one crawl. Every endpoint derives it from GetVisibility.
 type Visibility struct {
 	viewer *model.Participant
+	// teamID is uuid.Nil for a viewer who has not joined a team.
+	teamID uuid.UUID
 	// hiddenStops holds the stops whose bar, challenge, legs and arrival time are withheld.
 	hiddenStops []*model.Stop
 	// lastCluePosition is the position of the last stop whose clue the viewer has unlocked.
@@ -25,14 +27,13 @@ func GetVisibility(crawl *model.Crawl, viewer *model.Participant) Visibility {
 	if crawl.Mode != model.ModeRace || crawl.State == model.StateFinished || viewer.IsRouteAuthor {
 		return visibility
 	}
-	teamID := uuid.Nil
-	if viewer.TeamID != nil {
-		teamID = *viewer.TeamID
+	if viewer.TeamID != nil && viewer.JoinedAt != nil {
+		visibility.teamID = *viewer.TeamID
 	}
-	currentPosition := len(GetTeamProgress(crawl, teamID))
+	currentPosition := len(GetTeamProgress(crawl, visibility.teamID))
 	visibility.lastCluePosition = currentPosition
 	for index := range crawl.Stops {
-		if stop := &crawl.Stops[index]; isHiddenFromTeam(crawl, teamID, stop, currentPosition) {
+		if stop := &crawl.Stops[index]; isHiddenFromTeam(crawl, visibility.teamID, stop, currentPosition) {
 			visibility.hiddenStops = append(visibility.hiddenStops, stop)
 		}
 	}
@@ -92,5 +93,5 @@ func (v Visibility) IsRival(other *model.Participant) bool {
 	if !v.HasHiddenStops() || other.ID == v.viewer.ID {
 		return false
 	}
-	return v.viewer.TeamID == nil || !IsOnTeam(other, *v.viewer.TeamID)
+	return !IsOnTeam(other, v.teamID)
 }

@@ -1,0 +1,70 @@
+package checkin
+
+import (
+	"context"
+
+	"hopline/internal/apperror"
+	"hopline/internal/geo"
+	"hopline/internal/model"
+	"hopline/internal/race"
+	"hopline/internal/rules"
+)
+
+// locateStopBar returns the bar that a tap with only a crawl id means. A tap at a hidden stop
+// counts as a guess, and a miss there gives no distance.
+func (s *Service) locateStopBar(ctx context.Context, request tap) (*model.Bar, error) {
+	crawl, err := s.Store.Load(ctx, *request.crawlID)
+	if err != nil {
+		return nil, err
+	}
+	member, err := rules.RequireMember(crawl, request.userID)
+	if err != nil {
+		return nil, err
+	}
+	if err := rules.RequireState(crawl, model.StateLive, model.StateFinished); err != nil {
+		return nil, err
+	}
+	if err := rules.CheckFreeze(crawl, member, request.occurredAt, request.now); err != nil {
+		return nil, err
+	}
+	currentStop := &crawl.Stops[min(len(rules.GetOwnProgress(crawl, member)), len(crawl.Stops)-1)]
+	stop := findNearestInRange(rules.ListOpenStops(crawl, member), request.position)
+
+	if rules.GetVisibility(crawl, member).IsStopHidden(currentStop.Position) && (stop == nil || stop == currentStop) {
+		if !rules.IsRacing(member) {
+			return nil, race.ErrNotRacing
+		}
+		if err := race.ConsumeGuess(s.Store.DB.WithContext(ctx), *member.TeamID, currentStop, request.now); err != nil {
+			return nil, err
+		}
+		if stop == nil {
+			return nil, apperror.Conflict("wrong_location", "This isn't the place. Read the clue again and keep looking.")
+		}
+	}
+	if stop == nil {
+		stop = findNearestInRange(listEarlierStops(crawl, currentStop), request.position)
+	}
+	if stop == nil {
+		return currentStop.Bar, nil
+	}
+	return stop.Bar, nil
+}
+
+func listEarlierStops(crawl *model.Crawl, stop *model.Stop) []*model.Stop {
+	stops := make([]*model.Stop, stop.Position)
+	for position := range stops {
+		stops[position] = &crawl.Stops[position]
+	}
+	return stops
+}
+
+func findNearestInRange(stops []*model.Stop, position geo.Point) *model.Stop {
+	var nearest *model.Stop
+	nearestDistanceM := float64(rules.MaxCheckInDistanceM)
+	for _, stop := range stops {
+		if distanceM := geo.DistanceM(position, stop.Bar.Point()); distanceM <= nearestDistanceM {
+			nearest, nearestDistanceM = stop, distanceM
+		}
+	}
+	return nearest
+}
