@@ -2,7 +2,7 @@ const expoConfig = require('eslint-config-expo/flat');
 const { defineConfig, globalIgnores } = require('eslint/config');
 const globals = require('globals');
 
-const TEST_FILES = ['**/*.test.js', 'test/**'];
+const TEST_FILES = ['**/*.test.js', 'test/**', 'e2e/queue/**'];
 const NODE_FILES = ['e2e/**', 'scripts/**', '**/*.config.js', 'test/resolver.js'];
 
 const BARREL_IMPORTS = ['lucide-react-native', '@expo-google-fonts/montserrat'].map((name) => ({

@@ -20,6 +20,7 @@ export function AuthProvider({ children }) {
   // undefined while loading, null when signed out.
   const [session, setSession] = useState(undefined);
   const token = session?.token;
+  const user = session?.user ?? null;
 
   useEffect(() => {
     loadSession(services).then(setSession, (error) => {
@@ -30,7 +31,7 @@ export function AuthProvider({ children }) {
 
   const forgetSession = useCallback(async () => {
     setSession(null);
-    await clearSession(services);
+    await clearSession(services).catch(services.crashReporter.recordError);
   }, [services]);
 
   // A layout effect runs before the children's effects, which send the first requests.
@@ -52,17 +53,20 @@ export function AuthProvider({ children }) {
     await forgetSession();
   }, [token, forgetSession]);
 
-  const updateUser = useCallback(
-    async (user) => {
-      setSession((current) => (current?.user.id === user.id ? { ...current, user } : current));
-      await saveSessionUser(services, user);
-    },
-    [services],
-  );
+  // A reply that arrives after its user has signed out changes nothing.
+  const updateUser = useCallback((nextUser) => {
+    setSession((current) =>
+      current?.user.id === nextUser.id ? { ...current, user: nextUser } : current,
+    );
+  }, []);
+
+  useEffect(() => {
+    if (user) saveSessionUser(services, user).catch(services.crashReporter.recordError);
+  }, [services, user]);
 
   const auth = useMemo(
-    () => ({ user: session?.user ?? null, token, signIn, signOut, updateUser }),
-    [session, token, signIn, signOut, updateUser],
+    () => ({ user, token, signIn, signOut, updateUser }),
+    [user, token, signIn, signOut, updateUser],
   );
 
   return session === undefined ? null : <AuthContext value={auth}>{children}</AuthContext>;
