@@ -1,0 +1,40 @@
+import HomeSafeRow from '../homeSafe/HomeSafeRow';
+import DelayNotice from '../plan/DelayNotice';
+import ChallengeList from './ChallengeList';
+import CheckInFooter from './CheckInFooter';
+import ConnectionBanner from './ConnectionBanner';
+import LocationOffer from './LocationOffer';
+import MapLayout from './MapLayout';
+import NextStopRow from './NextStopRow';
+import StopCard from './StopCard';
+import StopList from './StopList';
+import StopTrack from './StopTrack';
+import WrapUpButton from './WrapUpButton';
+
+export default function PlainView({ live, onOpenSheet }) {
+  const { crawl, stops, groupStop, nextStop } = live;
+  const footer = live.checkInStop ? (
+    <CheckInFooter live={live} />
+  ) : (
+    <WrapUpButton live={live} onOpenSheet={onOpenSheet} />
+  );
+
+  return (
+    <MapLayout live={live} footer={footer} onOpenSheet={onOpenSheet}>
+      <StopTrack stops={stops} nextStop={nextStop} />
+      <ConnectionBanner crawlId={crawl.id} />
+      <StopCard
+        overline={groupStop ? `Stop ${groupStop.order} of ${stops.length}` : 'Meet at stop 1'}
+        stop={groupStop ?? nextStop}
+        usersById={live.usersById}
+        memberCount={live.members.length}
+      />
+      {groupStop && <NextStopRow live={live} />}
+      <DelayNotice live={live} />
+      <LocationOffer live={live} />
+      <ChallengeList live={live} />
+      <StopList live={live} />
+      <HomeSafeRow crawlId={crawl.id} />
+    </MapLayout>
+  );
+}

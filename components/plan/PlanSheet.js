@@ -1,0 +1,127 @@
+import ArrowLeftRight from 'lucide-react-native/icons/arrow-left-right';
+import Plus from 'lucide-react-native/icons/plus';
+import Trash from 'lucide-react-native/icons/trash';
+import { useState } from 'react';
+
+import { STOP_COUNT } from '../../constants/crawlLimits';
+import { useAddStop, useDropStop, useReplaceStopBar } from '../../hooks/useLivePlan';
+import useToast from '../../hooks/useToast';
+import { colors } from '../../styles';
+import { formatVisit, isClosedAhead, listBarIds } from '../../utils/liveSchedule';
+import { getStopStatus } from '../../utils/liveView';
+import BarPickerSheet from '../bars/BarPickerSheet';
+import Button from '../Button';
+import ConfirmSheet from '../ConfirmSheet';
+import IconButton from '../IconButton';
+import ListRow from '../ListRow';
+import StopNumber from '../live/StopNumber';
+import RowGroup from '../RowGroup';
+import Sheet from '../Sheet';
+import SwapPicker from './SwapPicker';
+
+const getStopName = (stop) => stop.bar?.name ?? `stop ${stop.order}`;
+
+/** The organiser replaces, drops or adds a stop of the live crawl. */
+export default function PlanSheet({ live: { crawl, stops, nextStop }, onClose }) {
+  const addStop = useAddStop(crawl.id);
+  const replaceStopBar = useReplaceStopBar(crawl.id);
+  const { showError } = useToast();
+  const [edit, setEdit] = useState(null);
+  const closeEdit = () => setEdit(null);
+
+  if (edit?.action === 'drop') {
+    return <DropSheet crawl={crawl} stop={edit.stop} onClose={closeEdit} />;
+  }
+  if (edit?.action === 'swap') {
+    const swapFor = (bar) =>
+      replaceStopBar.mutate({ stopId: edit.stop.id, barId: bar.id }, { onError: showError });
+    return <SwapPicker stop={edit.stop} stops={stops} onSelect={swapFor} onClose={closeEdit} />;
+  }
+  if (edit?.action === 'add') {
+    const { bar, arrivalAt, minutes } = stops.at(-1);
+    return (
+      <BarPickerSheet
+        visible
+        center={bar}
+        openAt={arrivalAt && Date.parse(arrivalAt) + minutes * 60_000}
+        excludeBarIds={listBarIds(stops)}
+        onSelect={({ id }) => addStop.mutate(id, { onError: showError })}
+        onClose={closeEdit}
+      />
+    );
+  }
+
+  return (
+    <Sheet
+      visible
+      title="Change the plan"
+      subtitle="Everyone is told, and points already earned stay."
+      onClose={onClose}
+    >
+      <RowGroup>
+        {stops.map((stop) => (
+          <ListRow
+            key={stop.id}
+            left={<StopNumber stop={stop} status={getStopStatus(stop, nextStop)} />}
+            title={stop.bar?.name ?? `Stop ${stop.order}`}
+            subtitle={stop.arrivalAt && formatVisit(stop)}
+            subtitleColor={isClosedAhead(stop) ? colors.warning : colors.textMuted}
+            actions={
+              !stop.isReached && (
+                <>
+                  <IconButton
+                    icon={ArrowLeftRight}
+                    label={`Swap ${getStopName(stop)}`}
+                    loading={
+                      replaceStopBar.isPending && replaceStopBar.variables.stopId === stop.id
+                    }
+                    onPress={() => setEdit({ action: 'swap', stop })}
+                  />
+                  {stops.length > STOP_COUNT.min && (
+                    <IconButton
+                      icon={Trash}
+                      label={`Drop ${getStopName(stop)}`}
+                      color={colors.danger}
+                      onPress={() => setEdit({ action: 'drop', stop })}
+                    />
+                  )}
+                </>
+              )
+            }
+          />
+        ))}
+      </RowGroup>
+      <Button
+        variant="secondary"
+        icon={Plus}
+        label="Add a stop"
+        loading={addStop.isPending}
+        disabledReason={
+          stops.length >= STOP_COUNT.max && `A crawl has up to ${STOP_COUNT.max} stops.`
+        }
+        onPress={() => setEdit({ action: 'add' })}
+      />
+    </Sheet>
+  );
+}
+
+function DropSheet({ crawl, stop, onClose }) {
+  const dropStop = useDropStop(crawl.id);
+  return (
+    <ConfirmSheet
+      visible
+      destructive
+      title={`Drop ${getStopName(stop)}?`}
+      message={
+        crawl.mode === 'golf'
+          ? 'The hole will count for nobody.'
+          : 'The route will leave it out for everyone.'
+      }
+      confirmLabel="Drop stop"
+      loading={dropStop.isPending}
+      error={dropStop.error}
+      onConfirm={() => dropStop.mutate(stop.id, { onSuccess: onClose })}
+      onClose={onClose}
+    />
+  );
+}

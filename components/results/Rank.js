@@ -1,0 +1,23 @@
+import { StyleSheet } from 'react-native';
+
+import { colors } from '../../styles';
+import { formatOrdinal } from '../../utils/format';
+import Text from '../Text';
+
+export default function Rank({ rank, isWinner }) {
+  return (
+    <Text
+      variant="button"
+      align="center"
+      color={isWinner ? colors.points : colors.textMuted}
+      aria-label={rank ? formatOrdinal(rank) : 'Not ranked'}
+      style={styles.rank}
+    >
+      {rank ?? '–'}
+    </Text>
+  );
+}
+
+const styles = StyleSheet.create({
+  rank: { minWidth: 20 },
+});

@@ -1,0 +1,79 @@
+import Share2 from 'lucide-react-native/icons/share-2';
+import { useEffect } from 'react';
+import { AccessibilityInfo, StyleSheet, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import { colors, spacing } from '../../styles';
+import { formatDate } from '../../utils/format';
+import { playSuccessHaptic } from '../../utils/haptics';
+import { formatHeadline } from '../../utils/results';
+import AvatarStack from '../AvatarStack';
+import Header from '../Header';
+import IconButton from '../IconButton';
+import Text from '../Text';
+import Confetti from './Confetti';
+import Glow from './Glow';
+import Podium from './Podium';
+import RouteSketch from './RouteSketch';
+
+const MAX_DISPLAY_LENGTH = 18;
+
+export default function ResultsHero({ results, standings, onShare }) {
+  const { crawl, players } = results;
+  const insets = useSafeAreaInsets();
+  const headline = formatHeadline(results, standings);
+  const hasWinner = standings.some(({ isWinner }) => isWinner);
+  const hasPodium = crawl.mode !== 'plain' && standings.length > 1;
+
+  useEffect(() => {
+    AccessibilityInfo.announceForAccessibility(`Results. ${headline}`);
+    if (hasWinner) playSuccessHaptic();
+  }, [headline, hasWinner]);
+
+  return (
+    <View style={{ paddingTop: insets.top }}>
+      <Glow />
+      {(hasWinner || crawl.mode === 'plain') && <Confetti height={insets.top + 230} />}
+      <Header
+        back="close"
+        right={<IconButton icon={Share2} label="Share the night" onPress={onShare} />}
+      />
+      <View style={styles.content}>
+        <Text variant="overline" color={colors.textAccent} align="center">
+          {crawl.title}
+        </Text>
+        <Text
+          role="heading"
+          variant={headline.length > MAX_DISPLAY_LENGTH ? 'largeTitle' : 'display'}
+          align="center"
+        >
+          {headline}
+        </Text>
+        {hasPodium ? (
+          <Podium standings={standings} />
+        ) : (
+          <>
+            <View style={styles.crew}>
+              <AvatarStack users={players.map(({ user }) => user)} max={6} />
+              <Text variant="small" muted>
+                {formatDate(crawl.startedAt)}
+              </Text>
+            </View>
+            <RouteSketch stops={crawl.stops} aspectRatio={2} />
+          </>
+        )}
+      </View>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  content: { paddingHorizontal: spacing.gutter },
+  crew: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    justifyContent: 'center',
+    gap: spacing.sm,
+    marginVertical: spacing.sm,
+  },
+});

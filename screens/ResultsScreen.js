@@ -1,0 +1,94 @@
+import Images from 'lucide-react-native/icons/images';
+import RotateCcw from 'lucide-react-native/icons/rotate-ccw';
+import { useState } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import Button from '../components/Button';
+import ButtonRow from '../components/ButtonRow';
+import Header from '../components/Header';
+import HomeSafeRow from '../components/homeSafe/HomeSafeRow';
+import SyncBanner from '../components/offline/SyncBanner';
+import QueryView from '../components/QueryView';
+import Figures from '../components/results/Figures';
+import PhotoStrip from '../components/results/PhotoStrip';
+import PointsCard from '../components/results/PointsCard';
+import ProvisionalNote from '../components/results/ProvisionalNote';
+import ResultDetails from '../components/results/ResultDetails';
+import ResultsHero from '../components/results/ResultsHero';
+import ResultsSkeleton from '../components/results/ResultsSkeleton';
+import ShareSheet from '../components/results/ShareSheet';
+import Screen from '../components/Screen';
+import StaleDataBanner from '../components/StaleDataBanner';
+import { useAlbum } from '../hooks/usePhotos';
+import { useRematch, useResults } from '../hooks/useResults';
+import useToast from '../hooks/useToast';
+import { spacing } from '../styles';
+import { listStandings } from '../utils/results';
+
+export default function ResultsScreen({ navigation, route }) {
+  const { crawlId } = route.params;
+  const query = useResults(crawlId);
+  const album = useAlbum(crawlId);
+  const rematch = useRematch(crawlId);
+  const { showError } = useToast();
+  const [isSharing, setIsSharing] = useState(false);
+  const results = query.data;
+
+  if (!results) {
+    return (
+      <Screen header={<Header back="close" />}>
+        <QueryView query={query} skeleton={<ResultsSkeleton />} />
+      </Screen>
+    );
+  }
+
+  const standings = listStandings(results);
+  const openAlbum = (photoId) => navigation.navigate('Album', { crawlId, photoId });
+  const startRematch = () =>
+    rematch.mutate(undefined, {
+      onSuccess: (draft) => navigation.navigate('CrawlEditor', { crawlId: draft.id }),
+      onError: showError,
+    });
+
+  const footer = (
+    <ButtonRow>
+      {results.crawl.state === 'finished' && (
+        <Button
+          variant="secondary"
+          icon={RotateCcw}
+          label="Rematch"
+          loading={rematch.isPending}
+          onPress={startRematch}
+        />
+      )}
+      <Button
+        icon={Images}
+        label={album.totalCount > 0 ? `Album · ${album.totalCount}` : 'Album'}
+        onPress={() => openAlbum()}
+      />
+    </ButtonRow>
+  );
+
+  return (
+    <Screen underStatusBar padded={false} footer={footer} onRefresh={query.refetch}>
+      <ResultsHero results={results} standings={standings} onShare={() => setIsSharing(true)} />
+      <View style={styles.content}>
+        <SyncBanner />
+        <StaleDataBanner query={query} />
+        <Figures results={results} />
+        <PointsCard total={results.myPoints} lines={results.myPointLines} />
+        <HomeSafeRow crawlId={crawlId} />
+        <ProvisionalNote results={results} />
+        <PhotoStrip photos={album.photos} onPressPhoto={openAlbum} />
+        <ResultDetails results={results} standings={standings} />
+      </View>
+      {isSharing && (
+        <ShareSheet results={results} standings={standings} onClose={() => setIsSharing(false)} />
+      )}
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({
+  content: { gap: spacing.md, paddingHorizontal: spacing.gutter, paddingTop: spacing.md },
+});
