@@ -17,3 +17,10 @@ func (s *Server) DraftClues(ctx context.Context, request openapi.DraftCluesReque
 	drafts, err := s.Clues.Draft(ctx, getUserID(ctx), request.Body.BarIds)
 	return openapi.DraftClues200JSONResponse(drafts), err
 }
+
+// GenerateCrawl handles POST /crawls/generate.
+func (s *Server) GenerateCrawl(ctx context.Context, request openapi.GenerateCrawlRequestObject) (openapi.GenerateCrawlResponseObject, error) {
+	key := newIdempotencyKey(ctx, "generateCrawl", request.Params.IdempotencyKey)
+	crawl, err := s.Generator.Generate(ctx, key, *request.Body)
+	return openapi.GenerateCrawl201JSONResponse(crawl), err
+}

@@ -3,6 +3,7 @@ package app
 import (
 	"hopline/internal/bar"
 	"hopline/internal/clue"
+	"hopline/internal/generator"
 	"hopline/internal/place"
 	"hopline/internal/route"
 	"hopline/internal/routing"
@@ -17,4 +18,6 @@ func (a *App) wireDiscovery() {
 }
 
 // wireGenerator runs after wireCrawls.
-func (a *App) wireGenerator() {}
+func (a *App) wireGenerator() {
+	a.API.Generator = &generator.Service{DB: a.DB, Clock: a.Clock, Router: a.API.Routes.Router, Crawls: a.API.Crawls}
+}
