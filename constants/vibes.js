@@ -9,6 +9,8 @@ import { colors } from '../styles';
 export const MIN_STOP_COUNT = 3;
 export const MAX_STOP_COUNT = 8;
 export const DEFAULT_STOP_COUNT = 4;
+/** A generated stop with its walk. */
+export const SECONDS_PER_STOP = 50 * 60;
 
 /** Keyed by the API's `vibe`. Candidates are of `kinds`, and those with one of `tags` come first. */
 export const VIBES = {

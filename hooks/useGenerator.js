@@ -4,20 +4,19 @@ import { useRef } from 'react';
 import { listBars } from '../api/bars';
 import { generateCrawl } from '../api/generator';
 import { getServerTime } from '../api/serverClock';
-import { MAX_STOP_COUNT, MIN_STOP_COUNT, VIBES } from '../constants/vibes';
+import { MAX_STOP_COUNT, MIN_STOP_COUNT, SECONDS_PER_STOP, VIBES } from '../constants/vibes';
 import { selectCandidates } from '../utils/generatorCandidates';
 import { useCrawlMutation } from './useCrawls';
 
 const NEAR_RADIUS_M = 1500;
 const FAR_RADIUS_M = 5000;
 const MIN_CANDIDATES_PER_STOP = 2;
-const MS_PER_STOP = 50 * 60_000;
 
 async function loadCandidates({ vibe, stopCount, startAt, lat, lon }) {
   const startTime = startAt ? Date.parse(startAt) : getServerTime();
   // Bars are asked for at the middle of the night out, and clubs at its last stop.
   const loadBars = async (kind, radius, stopIndex) => {
-    const openAt = new Date(startTime + stopIndex * MS_PER_STOP).toISOString();
+    const openAt = new Date(startTime + stopIndex * SECONDS_PER_STOP * 1000).toISOString();
     return (await listBars({ lat, lon, radius, kind, openAt })).items;
   };
   const lastIndex = stopCount - 1;

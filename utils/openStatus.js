@@ -1,6 +1,8 @@
 import { formatDuration, formatTime, formatWeekday } from './format';
 
-const MS_PER_HOUR = 3_600_000;
+const MINUTES_PER_DAY = 1440;
+const MS_PER_MINUTE = 60_000;
+const MS_PER_HOUR = 60 * MS_PER_MINUTE;
 // A time further away than this needs its weekday.
 const SAME_NIGHT_MS = 20 * MS_PER_HOUR;
 
@@ -40,4 +42,16 @@ export function formatOpenStatus(bar, now) {
     default:
       return 'Hours unknown';
   }
+}
+
+function formatSpan({ startMinute, endMinute }) {
+  const formatMinute = (minute) => formatTime(minute * MS_PER_MINUTE, 'UTC');
+  if (endMinute === undefined) return `from ${formatMinute(startMinute)}`;
+  if (startMinute === 0 && endMinute === MINUTES_PER_DAY) return 'all day';
+  return `${formatMinute(startMinute)} – ${formatMinute(endMinute)}`;
+}
+
+/** "13:00 – 02:00", "from 18:00" or "all day" for each of a day's opening spans. */
+export function formatSpans(spans) {
+  return spans.map(formatSpan).join(', ');
 }

@@ -1,0 +1,34 @@
+import Plus from 'lucide-react-native/icons/plus';
+import { useState } from 'react';
+
+import { useCheckIn } from '../../hooks/useCheckIn';
+import Button from '../Button';
+import ButtonRow from '../ButtonRow';
+import CheckInButton from '../checkIn/CheckInButton';
+import CheckInHint from '../checkIn/CheckInHint';
+import AddToCrawlSheet from '../crawls/AddToCrawlSheet';
+
+/** The pinned actions of Bar Detail: Add to crawl and Check in. */
+export default function BarActions({ bar, lastCheckInAt }) {
+  const checkIn = useCheckIn({ bar, lastCheckInAt });
+  const [isSheetVisible, setIsSheetVisible] = useState(false);
+  return (
+    <>
+      <CheckInHint checkIn={checkIn} />
+      <ButtonRow>
+        <Button
+          label="Add to crawl"
+          icon={Plus}
+          variant="secondary"
+          onPress={() => setIsSheetVisible(true)}
+        />
+        <CheckInButton checkIn={checkIn} />
+      </ButtonRow>
+      <AddToCrawlSheet
+        bar={bar}
+        visible={isSheetVisible}
+        onClose={() => setIsSheetVisible(false)}
+      />
+    </>
+  );
+}

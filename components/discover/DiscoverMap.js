@@ -1,0 +1,87 @@
+import LocateFixed from 'lucide-react-native/icons/locate-fixed';
+import RotateCw from 'lucide-react-native/icons/rotate-cw';
+import Zap from 'lucide-react-native/icons/zap';
+import { useState } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { spacing } from '../../styles';
+import { getDistanceM, getRegionAround } from '../../utils/geo';
+import Button from '../Button';
+import IconButton from '../IconButton';
+import BarClusters from '../map/BarClusters';
+import MapCanvas from '../map/MapCanvas';
+import UserDot from '../map/UserDot';
+
+// The camera frames the inner part of the radius, where most of the list's first rows are.
+const FRAMED_RADIUS_RATIO = 0.45;
+// Panning this part of the radius away from the centre offers a new search.
+const PANNED_RADIUS_RATIO = 0.6;
+
+/**
+ * The bars around `center`, with the buttons that float over them. `topInset` is the height of what
+ * covers the top of the map. `onChangeCenter(null)` asks to follow the device again.
+ */
+export default function DiscoverMap({
+  center,
+  radiusM,
+  position,
+  bars,
+  topInset,
+  style,
+  onChangeCenter,
+  onPressBar,
+  onGoNow,
+}) {
+  const [cameraKey, setCameraKey] = useState(0);
+  const [view, setView] = useState(null);
+  const isPannedAway =
+    view?.center === center && getDistanceM(view.region, center) > radiusM * PANNED_RADIUS_RATIO;
+
+  function recenter() {
+    setCameraKey(cameraKey + 1);
+    onChangeCenter(null);
+  }
+
+  return (
+    <View style={style}>
+      <MapCanvas
+        style={StyleSheet.absoluteFill}
+        region={center && getRegionAround(center, radiusM * FRAMED_RADIUS_RATIO)}
+        padding={{ top: topInset }}
+        cameraKey={cameraKey}
+        onRegionChange={(region) => setView({ center, region })}
+      >
+        <BarClusters bars={bars} onPressBar={onPressBar} />
+        {position && <UserDot point={position} />}
+      </MapCanvas>
+      {isPannedAway && (
+        <Button
+          label="Search this area"
+          icon={RotateCw}
+          variant="secondary"
+          compact
+          style={[styles.searchArea, { top: topInset + spacing.xs }]}
+          onPress={() => onChangeCenter({ lat: view.region.lat, lon: view.region.lon })}
+        />
+      )}
+      {bars.length > 0 && (
+        <Button label="Go now" icon={Zap} compact style={styles.goNow} onPress={onGoNow} />
+      )}
+      {position && (
+        <IconButton
+          icon={LocateFixed}
+          label="Show my area"
+          style={styles.locate}
+          onPress={recenter}
+        />
+      )}
+    </View>
+  );
+}
+
+// The buttons clear the map provider's logo and the credit link.
+const styles = StyleSheet.create({
+  searchArea: { position: 'absolute', alignSelf: 'center' },
+  goNow: { position: 'absolute', left: spacing.gutter, bottom: 44 },
+  locate: { position: 'absolute', right: spacing.gutter, bottom: 44 },
+});

@@ -1,0 +1,109 @@
+import { useState } from 'react';
+import { StyleSheet } from 'react-native';
+
+import { getErrorCode, getErrorMessage } from '../api/client';
+import Banner from '../components/Banner';
+import ChoiceChips from '../components/bars/ChoiceChips';
+import PinPicker from '../components/bars/PinPicker';
+import Button from '../components/Button';
+import ConfirmSheet from '../components/ConfirmSheet';
+import Header from '../components/Header';
+import Screen from '../components/Screen';
+import Text from '../components/Text';
+import TextField from '../components/TextField';
+import { BAR_KINDS } from '../constants/barKinds';
+import { useAddBar } from '../hooks/useBars';
+import { useDiscardPrompt } from '../hooks/useDiscardPrompt';
+import useToast from '../hooks/useToast';
+
+const MAX_NAME_LENGTH = 80;
+const NAME_ERROR_CODES = ['duplicate_bar', 'invalid_name', 'name_not_allowed'];
+
+/** With `returnsOnSave`, saving goes back instead of opening the new bar. */
+export default function AddBarScreen({ navigation, route }) {
+  const { lat, lon, returnsOnSave } = route.params;
+  const [name, setName] = useState('');
+  const [kind, setKind] = useState('bar');
+  const [point, setPoint] = useState({ lat, lon });
+  const addition = useAddBar();
+  const hasName = name.trim() !== '';
+  const discardPrompt = useDiscardPrompt(hasName);
+  const { showToast } = useToast();
+
+  const errorMessage = addition.error && getErrorMessage(addition.error);
+  const isNameError = NAME_ERROR_CODES.includes(getErrorCode(addition.error));
+
+  function changeName(nextName) {
+    if (addition.isError) addition.reset();
+    setName(nextName);
+  }
+
+  function saveBar() {
+    addition.mutate(
+      { name: name.trim(), kind, ...point },
+      {
+        onSuccess: (bar) => {
+          showToast(`${bar.name} added`);
+          discardPrompt.allowLeave();
+          if (returnsOnSave) navigation.goBack();
+          else navigation.replace('BarDetail', { barId: bar.id });
+        },
+      },
+    );
+  }
+
+  return (
+    <Screen
+      header={<Header title="Add a missing bar" back="close" />}
+      footer={
+        <>
+          {errorMessage && !isNameError && <Banner tone="danger" message={errorMessage} />}
+          <Button
+            label="Add bar"
+            disabledReason={hasName ? undefined : "Enter the bar's name first."}
+            loading={addition.isPending}
+            onPress={saveBar}
+          />
+        </>
+      }
+    >
+      <TextField
+        label="Name"
+        placeholder="As it says on the sign"
+        value={name}
+        onChangeText={changeName}
+        error={isNameError ? errorMessage : undefined}
+        maxLength={MAX_NAME_LENGTH}
+        autoCapitalize="words"
+        autoCorrect={false}
+        returnKeyType="done"
+      />
+      <Text variant="smallStrong" muted>
+        Kind
+      </Text>
+      <ChoiceChips label="Kind" options={BAR_KINDS} value={kind} onChange={setKind} />
+      <Text variant="smallStrong" muted>
+        Move the map to put the pin on its door
+      </Text>
+      <PinPicker initialPoint={{ lat, lon }} onChange={setPoint} style={styles.map} />
+      <Text variant="small" muted>
+        You and your crawls can use it right away. Everyone sees it once two other people have
+        checked in there.
+      </Text>
+      <ConfirmSheet
+        visible={discardPrompt.isPrompting}
+        title="Discard this bar?"
+        message="It hasn't been added yet."
+        confirmLabel="Discard"
+        cancelLabel="Keep editing"
+        destructive
+        onConfirm={discardPrompt.confirmLeave}
+        onClose={discardPrompt.cancelLeave}
+      />
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({
+  map: { flexGrow: 1, minHeight: 200 },
+});
