@@ -1,5 +1,5 @@
 import { STOP_COUNT, STOP_MINUTES, STOP_PAR, TEAM_COUNT } from '../constants/crawlLimits';
-import { formatCount } from './format';
+import { formatWeekday } from './format';
 
 /**
  * The editable part of a crawl. A stop's `key` is its bar's id, or its own id while it is hidden.
@@ -11,7 +11,6 @@ import { formatCount } from './format';
  */
 
 const START_STEP_MS = 5 * 60 * 1000;
-const WEEKDAYS = ['Sunday', 'Monday', 'Tuesday', 'Wednesday', 'Thursday', 'Friday', 'Saturday'];
 const DEFAULT_TEAMS = [
   { name: 'Owls', color: 'teal' },
   { name: 'Foxes', color: 'amber' },
@@ -38,7 +37,7 @@ function createStop({
 /** @returns {Plan} */
 export function createPlan(now, firstBar) {
   return {
-    title: `${WEEKDAYS[new Date(now).getDay()]} night out`,
+    title: `${formatWeekday(now, undefined, 'long')} night out`,
     mode: 'plain',
     startAt: new Date(Math.ceil(now / START_STEP_MS) * START_STEP_MS).toISOString(),
     stops: firstBar ? [createStop({ bar: firstBar })] : [],
@@ -83,7 +82,7 @@ export function getSaveProblem({ title, mode, teams }) {
 export function getPublishProblem(plan) {
   const missingCount = STOP_COUNT.min - plan.stops.length;
   if (missingCount > 0) {
-    const amount = plan.stops.length > 0 ? `${missingCount} more stop` : formatCount(2, 'stop');
+    const amount = missingCount === 1 ? '1 more stop' : `${missingCount} stops`;
     return `Add ${amount} to publish.`;
   }
   return getSaveProblem(plan);
