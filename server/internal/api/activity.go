@@ -6,6 +6,12 @@ import (
 	"hopline/internal/openapi"
 )
 
+// GetFeed handles GET /feed.
+func (s *Server) GetFeed(ctx context.Context, request openapi.GetFeedRequestObject) (openapi.GetFeedResponseObject, error) {
+	result, err := s.Feed.List(ctx, getUserID(ctx), request.Params)
+	return openapi.GetFeed200JSONResponse(result), err
+}
+
 // GetLeaderboard handles GET /leaderboard.
 func (s *Server) GetLeaderboard(ctx context.Context, request openapi.GetLeaderboardRequestObject) (openapi.GetLeaderboardResponseObject, error) {
 	result, err := s.Leaderboard.Get(ctx, getUserID(ctx), request.Params)

@@ -21,3 +21,8 @@ func (s *Server) BlockUser(ctx context.Context, request openapi.BlockUserRequest
 func (s *Server) UnblockUser(ctx context.Context, request openapi.UnblockUserRequestObject) (openapi.UnblockUserResponseObject, error) {
 	return openapi.UnblockUser204Response{}, s.Friends.Unblock(ctx, getUserID(ctx), request.UserID)
 }
+
+// CreateReport handles POST /reports.
+func (s *Server) CreateReport(ctx context.Context, request openapi.CreateReportRequestObject) (openapi.CreateReportResponseObject, error) {
+	return openapi.CreateReport204Response{}, s.Reports.Create(ctx, getUserID(ctx), *request.Body)
+}

@@ -2,9 +2,15 @@ package app
 
 import (
 	"hopline/internal/account"
+	"hopline/internal/crawlstore"
+	"hopline/internal/dataexport"
+	"hopline/internal/feed"
 	"hopline/internal/friend"
+	"hopline/internal/history"
 	"hopline/internal/leaderboard"
 	"hopline/internal/notification"
+	"hopline/internal/pages"
+	"hopline/internal/report"
 	"hopline/internal/usersummary"
 )
 
@@ -14,9 +20,9 @@ func (a *App) wireAccounts() {
 		DB: a.DB, Clock: a.Clock, Mail: a.MailSender, Sessions: a.Sessions, Users: users,
 		Apple: a.AppleVerifier, Secret: []byte(a.Settings.Secret),
 	}
-	a.API.Friends = &friend.Service{DB: a.DB, Clock: a.Clock, Users: users}
 	a.API.Notifications = &notification.Service{DB: a.DB, Clock: a.Clock, Users: users}
 
+	a.outboxHandlers[account.RevokeAppleTokenTask] = a.API.Accounts.RevokeAppleToken
 	a.addJob("expire-email-codes", expiryInterval, a.API.Accounts.DeleteExpired)
 	a.addJob("expire-notifications", expiryInterval, a.API.Notifications.DeleteExpired)
 }
@@ -24,5 +30,14 @@ func (a *App) wireAccounts() {
 // wireActivity runs last, so it can use every other service.
 func (a *App) wireActivity() {
 	users := usersummary.Builder{Signer: a.signer}
+	crawls := crawlstore.Store{DB: a.DB, Clock: a.Clock}
+	a.API.Friends = &friend.Service{DB: a.DB, Clock: a.Clock, Crawls: crawls, Users: users}
+	a.API.Feed = &feed.Service{DB: a.DB, Clock: a.Clock, Crawls: crawls, Users: users, Photos: a.API.Photos}
+	a.API.History = &history.Service{DB: a.DB, Crawls: crawls}
 	a.API.Leaderboard = &leaderboard.Service{DB: a.DB, Clock: a.Clock, Users: users}
+	a.API.Exports = &dataexport.Service{DB: a.DB, Clock: a.Clock, Accounts: a.API.Accounts, Photos: a.API.Photos}
+	a.API.Reports = &report.Service{DB: a.DB, Clock: a.Clock}
+
+	site := &pages.Service{Config: a.Settings, Clock: a.Clock, Accounts: a.API.Accounts, Memberships: a.API.Memberships}
+	site.Register(a.Router)
 }

@@ -17,6 +17,9 @@ const maxSharedCrawlCount = 50
 // GetProfile returns what viewerID may see of userID. The profile exists for the user themselves, a friend, either
 // side of a pending request and a participant of a shared crawl. A block in either direction hides it.
 func (s *Service) GetProfile(ctx context.Context, viewerID, userID uuid.UUID) (openapi.UserProfile, error) {
+	if err := s.Crawls.FinishOverdueOf(ctx, viewerID); err != nil {
+		return openapi.UserProfile{}, err
+	}
 	db := s.DB.WithContext(ctx)
 	user, err := loadUser(db.Where("id NOT IN (?)", SelectBlockedIDs(viewerID)), userID)
 	if err != nil {

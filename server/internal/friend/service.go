@@ -10,6 +10,7 @@ import (
 
 	"hopline/internal/apperror"
 	"hopline/internal/clock"
+	"hopline/internal/crawlstore"
 	"hopline/internal/model"
 	"hopline/internal/notification"
 	"hopline/internal/openapi"
@@ -23,9 +24,10 @@ var (
 
 // Service manages friendships, blocks and the profiles that users see of each other.
 type Service struct {
-	DB    *gorm.DB
-	Clock clock.Clock
-	Users usersummary.Builder
+	DB     *gorm.DB
+	Clock  clock.Clock
+	Crawls crawlstore.Store
+	Users  usersummary.Builder
 }
 
 // List returns userID's friends and pending requests in both directions, ordered by display name.
