@@ -26,6 +26,8 @@ func main() {
 			newServeCommand(),
 			newMigrateCommand(),
 			newImportOSMCommand(),
+			newListReportsCommand(),
+			newResolveReportCommand(),
 		},
 	}
 	ctx, stop := signal.NotifyContext(context.Background(), os.Interrupt, syscall.SIGTERM)

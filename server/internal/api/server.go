@@ -8,13 +8,10 @@ import (
 	"gorm.io/gorm"
 
 	"hopline/internal/httpserver"
-	"hopline/internal/openapi"
 )
 
 // Server implements openapi.StrictServerInterface.
 type Server struct {
-	openapi.StrictServerInterface
-
 	DB *gorm.DB
 	AccountServices
 	DiscoveryServices
