@@ -14,6 +14,9 @@ func loadDemoData(ctx context.Context, server *app.App) error {
 	if err := db.Model(&model.User{}).Count(&userCount).Error; err != nil || userCount > 0 {
 		return err
 	}
-	_, err := createDemoUsers(db, server.Clock.Now())
-	return err
+	userIDs, err := createDemoUsers(db, server.Clock.Now())
+	if err != nil {
+		return err
+	}
+	return createDemoCrawls(ctx, server, userIDs)
 }
