@@ -35,7 +35,9 @@ export default function DiscoverMap({
   const [cameraKey, setCameraKey] = useState(0);
   const [view, setView] = useState(null);
   const isPannedAway =
-    view?.center === center && getDistanceM(view.region, center) > radiusM * PANNED_RADIUS_RATIO;
+    view !== null &&
+    view.center === center &&
+    getDistanceM(view.region, center) > radiusM * PANNED_RADIUS_RATIO;
 
   function recenter() {
     setCameraKey(cameraKey + 1);
