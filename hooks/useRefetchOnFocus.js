@@ -1,13 +1,19 @@
-import { useFocusEffect } from '@react-navigation/native';
-import { useCallback, useRef } from 'react';
+import { useNavigation } from '@react-navigation/native';
+import { useEffect, useEffectEvent } from 'react';
 
-/** Refetches `query` when its screen regains focus. Tabs stay mounted, so nothing else would. */
+/** Calls `refetch` when the screen regains focus. Tabs stay mounted, so nothing else would. */
 export function useRefetchOnFocus({ refetch }) {
-  const hasBeenFocused = useRef(false);
-  useFocusEffect(
-    useCallback(() => {
-      if (hasBeenFocused.current) refetch();
-      hasBeenFocused.current = true;
-    }, [refetch]),
-  );
+  const navigation = useNavigation();
+  const handleFocus = useEffectEvent(() => refetch());
+
+  useEffect(() => {
+    // The first focus event arrives with the mount, which has already started a fetch.
+    let hasBlurred = false;
+    const unsubscribeBlur = navigation.addListener('blur', () => (hasBlurred = true));
+    const unsubscribeFocus = navigation.addListener('focus', () => hasBlurred && handleFocus());
+    return () => {
+      unsubscribeBlur();
+      unsubscribeFocus();
+    };
+  }, [navigation]);
 }
