@@ -15,5 +15,5 @@ export default function PageTitle({ title, subtitle }) {
 }
 
 const styles = StyleSheet.create({
-  container: { gap: spacing.xs, paddingTop: spacing.lg, paddingBottom: spacing.sm },
+  container: { gap: 6, paddingTop: spacing.lg, paddingBottom: spacing.md },
 });

@@ -58,7 +58,7 @@ export default function EmailCodeScreen({ navigation, route }) {
     >
       <PageTitle
         title="Check your email"
-        subtitle={`We sent a code to ${email}. It works for 10 minutes.`}
+        subtitle={`Within 10 minutes, enter the code that we sent to ${email}`}
       />
       <CodeInput value={code} onChange={changeCode} isInvalid={verifyCode.isError} />
       {verifyCode.isError && <Banner tone="danger" message={getErrorMessage(verifyCode.error)} />}
