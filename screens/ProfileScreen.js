@@ -8,7 +8,7 @@ import ProfileSummary from '../components/profile/ProfileSummary';
 import QueryList from '../components/QueryList';
 import Screen from '../components/Screen';
 import SegmentedControl from '../components/SegmentedControl';
-import { useFavourites } from '../hooks/useBars';
+import { useFavouriteBars } from '../hooks/useBars';
 import { usePastCrawls } from '../hooks/useCrawls';
 import { useFriendships } from '../hooks/useFriends';
 import { useMe, useMyCheckIns, useMyStats } from '../hooks/useMe';
@@ -22,7 +22,7 @@ export default function ProfileScreen({ navigation }) {
   const sectionQueries = {
     checkIns: useMyCheckIns(),
     crawls: usePastCrawls('finished'),
-    favourites: useFavourites(),
+    favourites: useFavouriteBars(),
   };
   const section = HISTORY_SECTIONS.find(({ value }) => value === sectionName);
 
