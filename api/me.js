@@ -17,6 +17,12 @@ export async function updateMe(update) {
   return data;
 }
 
+/** @returns {Promise<Schemas['Me']>} */
+export async function deleteAvatar() {
+  const { data } = await apiClient.delete('/me/avatar');
+  return data;
+}
+
 export async function deleteMe() {
   await apiClient.delete('/me');
 }

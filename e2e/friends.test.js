@@ -58,21 +58,24 @@ testFlow(
   },
 );
 
-testFlow('blocking a friend removes them from Activity and lists them in Settings', async (openApp) => {
-  const { alex, mia, bar } = await createFriends();
-  await checkIn(mia, bar);
-  const phone = await openApp({ user: alex });
-  await phone.tap('Activity');
-  await phone.tap("Mia's profile");
-  await phone.tap('More options');
-  await phone.tap('Block');
-  await phone.waitForText('Block Mia?');
-  await phone.tap('Block');
-  await phone.waitForText('A quiet night so far');
+testFlow(
+  'blocking a friend removes them from Activity and lists them in Settings',
+  async (openApp) => {
+    const { alex, mia, bar } = await createFriends();
+    await checkIn(mia, bar);
+    const phone = await openApp({ user: alex });
+    await phone.tap('Activity');
+    await phone.tap("Mia's profile");
+    await phone.tap('More options');
+    await phone.tap('Block');
+    await phone.waitForText('Block Mia?');
+    await phone.tap('Block');
+    await phone.waitForText('A quiet night so far');
 
-  await phone.tap('Profile');
-  await phone.tap('Settings');
-  await phone.tap('Blocked users');
-  await phone.tap('Unblock Mia');
-  await phone.waitForText('Nobody is blocked');
-});
+    await phone.tap('Profile');
+    await phone.tap('Settings');
+    await phone.tap('Blocked users');
+    await phone.tap('Unblock Mia');
+    await phone.waitForText('Nobody is blocked');
+  },
+);

@@ -1,9 +1,18 @@
 import { useMutation, useQuery, useQueryClient } from '@tanstack/react-query';
-import { deleteMe, exportMyData, getMe, getMyStats, listMyCheckIns, updateMe } from '../api/me';
+import {
+  deleteAvatar,
+  deleteMe,
+  exportMyData,
+  getMe,
+  getMyStats,
+  listMyCheckIns,
+  updateMe,
+} from '../api/me';
 import { useAuth } from '../context/AuthContext';
 import { useServices } from '../context/ServicesContext';
 import { useOfflineQueue } from './useOfflineQueue';
 import { usePagedQuery } from './usePagedQuery';
+import { useAvatarUploader } from './usePhotos';
 
 const meKeys = {
   account: ['me', 'account'],
@@ -26,11 +35,12 @@ export function useMe() {
   return { data: user, refetch: query.refetch };
 }
 
-export function useUpdateMe() {
+/** A mutation whose `mutationFn` resolves to the changed user. */
+function useMeMutation(mutationFn) {
   const { updateUser } = useAuth();
   const queryClient = useQueryClient();
   return useMutation({
-    mutationFn: (update) => updateMe(update),
+    mutationFn: (variables) => mutationFn(variables),
     onSuccess: async (me) => {
       // A fetch that began before the update would restore the old values.
       await queryClient.cancelQueries({ queryKey: meKeys.account });
@@ -40,6 +50,10 @@ export function useUpdateMe() {
     },
   });
 }
+
+export const useUpdateMe = () => useMeMutation(updateMe);
+export const useUploadAvatar = () => useMeMutation(useAvatarUploader());
+export const useDeleteAvatar = () => useMeMutation(deleteAvatar);
 
 export function useMyStats() {
   return useQuery({ queryKey: meKeys.stats, queryFn: getMyStats });

@@ -125,7 +125,8 @@ module.exports = {
 
     await phone.tap(/Edit profile/);
     await phone.capture('edit-profile');
-    await phone.choosePhotos('Choose photo', await createPhotos(1));
+    await phone.tap('Add a photo');
+    await phone.choosePhotos(/gallery/i, await createPhotos(1));
     await phone.getControl('Remove photo').waitFor();
     await phone.capture('edit-profile-photo');
     await phone.tap('Back');
