@@ -4,6 +4,7 @@ import (
 	"errors"
 	"fmt"
 	"strings"
+	"time"
 
 	"github.com/getkin/kin-openapi/openapi3"
 	"github.com/getkin/kin-openapi/openapi3filter"
@@ -11,6 +12,28 @@ import (
 
 	"hopline/internal/apperror"
 )
+
+// Times outside these years are refused, because arithmetic on them can leave the range that JSON can encode.
+const (
+	minYear = 1970
+	maxYear = 2999
+)
+
+var (
+	errYearOutOfRange = fmt.Errorf("expected a year from %d to %d", minYear, maxYear)
+
+	schemaOptions = []openapi3.SchemaValidationOption{
+		openapi3.WithStringFormatValidator("date-time", openapi3.NewCallbackValidator(validateDateTime)),
+	}
+)
+
+func validateDateTime(value string) error {
+	instant, err := time.Parse(time.RFC3339, value)
+	if err == nil && (instant.Year() < minYear || instant.Year() > maxYear) {
+		return errYearOutOfRange
+	}
+	return err
+}
 
 // validateRequests checks parameters and JSON bodies against openapi.yaml. Upload handlers stream
 // and check their own multipart body.
@@ -36,8 +59,9 @@ func validateRequests(operations operationIndex) echo.MiddlewareFunc {
 				PathParams: pathParameters,
 				Route:      &authenticatedRoute,
 				Options: &openapi3filter.Options{
-					ExcludeRequestBody:  operations.isUpload(c),
-					SkipSettingDefaults: true,
+					ExcludeRequestBody:      operations.isUpload(c),
+					SkipSettingDefaults:     true,
+					SchemaValidationOptions: schemaOptions,
 					// The handler binds the validated value. A second decode would match names in any letter case.
 					KeepValidatedValue: true,
 				},
@@ -64,7 +88,9 @@ func describeRequestError(requestError *openapi3filter.RequestError) string {
 	}
 	if schemaError, ok := errors.AsType[*openapi3.SchemaError](requestError); ok {
 		reason = schemaError.Reason
-		if schemaError.SchemaField == "format" {
+		if errors.Is(schemaError, errYearOutOfRange) {
+			reason = errYearOutOfRange.Error()
+		} else if schemaError.SchemaField == "format" {
 			reason = "expected the format " + schemaError.Schema.Format
 		}
 		if path := schemaError.JSONPointer(); requestError.Parameter == nil && len(path) > 0 {
