@@ -14,7 +14,7 @@ export const useReplaceStopBar = (crawlId) =>
 export const useReorderStops = (crawlId) =>
   useLiveMutation((stopIds) => reorderStops(crawlId, stopIds));
 
-/** Returns the nearest bar that is known to be open for the whole of `stop`, if there is one. */
+/** Returns the nearest bar known to be open for the whole of `stop`, else one with unknown hours. */
 export function useSwapSuggestion(stop, stops) {
   const { data } = useNearbyBars({
     center: stop.bar,
@@ -22,10 +22,8 @@ export function useSwapSuggestion(stop, stops) {
     openAt: stop.arrivalAt,
   });
   const leaveTime = Date.parse(stop.arrivalAt) + stop.minutes * 60_000;
-  return data?.items.find(
-    (bar) =>
-      bar.openStatus === 'open' &&
-      (!bar.closesAt || Date.parse(bar.closesAt) >= leaveTime) &&
-      !stops.some(({ barId }) => barId === bar.id),
-  );
+  const bars = data?.items.filter((bar) => !stops.some(({ barId }) => barId === bar.id)) ?? [];
+  const staysOpen = ({ openStatus, closesAt }) =>
+    openStatus === 'open' && (!closesAt || Date.parse(closesAt) >= leaveTime);
+  return bars.find(staysOpen) ?? bars.find((bar) => bar.openStatus === 'unknown');
 }

@@ -79,6 +79,11 @@ function ClosedStopActions({ live: { crawl, stops, suggestedStopIds }, stop }) {
           onPress={() => swapFor(suggestedBar)}
         />
       )}
+      {suggestedBar?.openStatus === 'unknown' && (
+        <Text variant="caption" muted align="center">
+          It is close by, but we don&apos;t know its opening hours.
+        </Text>
+      )}
       <Button compact variant="text" label="Pick another bar" onPress={() => setIsPicking(true)} />
       {isPicking && (
         <SwapPicker
