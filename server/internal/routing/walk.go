@@ -31,12 +31,17 @@ type walk struct {
 	path       path
 }
 
+// EstimateDistanceM returns the walking distance that is assumed where no street route is known.
+func EstimateDistanceM(from, to geo.Point) int {
+	return int(math.Round(geo.DistanceM(from, to) * estimateDetourFactor))
+}
+
 func (s *search) findWalk(ctx context.Context, from, to waypoint) (walk, error) {
 	if err := ctx.Err(); err != nil {
 		return walk{}, err
 	}
 	straightM := geo.DistanceM(from.point, to.point)
-	estimate := walk{distanceM: int(math.Round(straightM * estimateDetourFactor)), isEstimate: true}
+	estimate := walk{distanceM: EstimateDistanceM(from.point, to.point), isEstimate: true}
 	if from.snap == nil || to.snap == nil || straightM > maxStraightDistanceM {
 		return estimate, nil
 	}
