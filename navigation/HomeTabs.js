@@ -2,6 +2,8 @@ import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
 import { StyleSheet, View } from 'react-native';
 import SyncBanner from '../components/offline/SyncBanner';
 import TabBar from '../components/TabBar';
+import { useNotificationDelivery } from '../hooks/useNotificationDelivery';
+import { useUnreadCount } from '../hooks/useNotifications';
 import ActivityScreen from '../screens/ActivityScreen';
 import CrawlsScreen from '../screens/CrawlsScreen';
 import DiscoverScreen from '../screens/DiscoverScreen';
@@ -20,11 +22,18 @@ function renderTabBar(props) {
 }
 
 export default function HomeTabs() {
+  const unreadCount = useUnreadCount();
+  useNotificationDelivery();
+
   return (
     <Tabs.Navigator tabBar={renderTabBar} screenOptions={{ headerShown: false }}>
       <Tabs.Screen name="Discover" component={DiscoverScreen} />
       <Tabs.Screen name="Crawls" component={CrawlsScreen} />
-      <Tabs.Screen name="Activity" component={ActivityScreen} />
+      <Tabs.Screen
+        name="Activity"
+        component={ActivityScreen}
+        options={{ tabBarBadge: unreadCount }}
+      />
       <Tabs.Screen name="Profile" component={ProfileScreen} />
     </Tabs.Navigator>
   );

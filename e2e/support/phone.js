@@ -26,11 +26,13 @@ class Phone {
   /** Starts the app at `path`, such as `/join/CODE`. Whatever it has stored stays. */
   async restart(path = '/') {
     await this.page.goto(process.env.E2E_APP_URL + path, { timeout: LOAD_TIMEOUT_MS });
-    await this.page
-      .waitForFunction(() => window.hopline?.navigationRef.isReady())
-      .catch(async (error) => {
-        throw new Error(`The app did not start: ${(await this.getErrors()).join('\n') || error}`);
-      });
+    await this.page.waitForFunction(
+      () =>
+        window.hopline?.navigationRef.isReady() ||
+        window.hopline?.device.getState().events.some((event) => event.type === 'recordError'),
+    );
+    const errors = await this.getErrors();
+    if (errors.length > 0) throw new Error(`The app failed to start: ${errors.join('\n')}`);
   }
 
   /** The visible button, tab, radio, checkbox, switch or link labelled `name` (text or RegExp). */
