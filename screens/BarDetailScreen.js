@@ -22,7 +22,7 @@ import { colors, spacing } from '../styles';
 import { getRegionAround } from '../utils/geo';
 import { playSelectionHaptic } from '../utils/haptics';
 
-const MAP_HEIGHT_RATIO = 0.27;
+const MAP_HEIGHT_RATIO = 0.22;
 const MAP_RADIUS_M = CHECK_IN_RADIUS_M * 1.2;
 
 export default function BarDetailScreen({ route }) {
@@ -38,35 +38,33 @@ export default function BarDetailScreen({ route }) {
   return (
     <Screen
       underStatusBar
-      padded={false}
+      contentStyle={styles.content}
       onRefresh={query.refetch}
       header={
-        <View style={[styles.header, { top: insets.top + spacing.sm }]}>
-          <BackButton />
-          {detail && <FavouriteButton detail={detail} />}
+        <View>
+          <MapCanvas
+            style={{ height: insets.top + Math.round(height * MAP_HEIGHT_RATIO) }}
+            region={bar && getRegionAround(bar, MAP_RADIUS_M)}
+            padding={{ top: insets.top }}
+            interactive={false}
+          >
+            <RangeCircle center={bar} radiusM={CHECK_IN_RADIUS_M} />
+            <BarPin bar={bar} />
+            {position && <UserDot point={position} />}
+          </MapCanvas>
+          <View style={[styles.buttons, { top: insets.top + spacing.sm }]}>
+            <BackButton />
+            {detail && <FavouriteButton detail={detail} />}
+          </View>
         </View>
       }
       footer={bar && <BarActions bar={bar} lastCheckInAt={detail?.myCheckInTimes[0]} />}
     >
-      {(bar || !query.isError) && (
-        <MapCanvas
-          style={{ height: insets.top + Math.round(height * MAP_HEIGHT_RATIO) }}
-          region={bar && getRegionAround(bar, MAP_RADIUS_M)}
-          padding={{ top: insets.top }}
-          interactive={false}
-        >
-          <RangeCircle center={bar} radiusM={CHECK_IN_RADIUS_M} />
-          <BarPin bar={bar} />
-          {position && <UserDot point={position} />}
-        </MapCanvas>
-      )}
-      <View style={styles.content}>
-        {bar && <BarHeading bar={bar} position={position} />}
-        {!bar && !query.isError && <Skeleton width="60%" height={32} />}
-        <QueryView query={query} skeleton={<SkeletonRows count={2} />}>
-          {() => <BarFacts detail={detail} />}
-        </QueryView>
-      </View>
+      {bar && <BarHeading bar={bar} position={position} />}
+      {!bar && !query.isError && <Skeleton width="60%" height={32} />}
+      <QueryView query={query} skeleton={<SkeletonRows count={2} />}>
+        {() => <BarFacts detail={detail} />}
+      </QueryView>
     </Screen>
   );
 }
@@ -88,19 +86,13 @@ function FavouriteButton({ detail: { id, isFavourite } }) {
 }
 
 const styles = StyleSheet.create({
-  header: {
+  buttons: {
     position: 'absolute',
     left: spacing.gutter,
     right: spacing.gutter,
-    zIndex: 1,
     flexDirection: 'row',
     justifyContent: 'space-between',
     pointerEvents: 'box-none',
   },
-  content: {
-    flexGrow: 1,
-    gap: spacing.md,
-    paddingHorizontal: spacing.gutter,
-    paddingTop: spacing.lg,
-  },
+  content: { paddingTop: spacing.lg },
 });

@@ -26,7 +26,7 @@ export default function DiscoverScreen({ navigation }) {
   const [height, setHeight] = useState(useWindowDimensions().height);
   const [filters, setFilters] = useState(DEFAULT_FILTERS);
   const [openSheet, setOpenSheet] = useState(null);
-  const { center, pinCenter, position, isLocating } = useSearchCenter();
+  const { center, pinCenter, position, permission, isLocating } = useSearchCenter();
   const { query, mapBars, listBars, origin, now } = useDiscoverBars({ center, position, filters });
 
   const closeSheet = () => setOpenSheet(null);
@@ -80,6 +80,7 @@ export default function DiscoverScreen({ navigation }) {
             bars={listBars}
             now={now}
             filters={filters}
+            hasLocationNotice={permission === 'undetermined' || (!position && !center?.name)}
             onChangeFilters={setFilters}
             onOpenFilters={() => setOpenSheet('filters')}
             onPressBar={openBar}

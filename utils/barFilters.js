@@ -1,7 +1,7 @@
 import { getDistanceM } from './geo';
 import { getOpenState } from './openStatus';
 
-export const RADIUS_OPTIONS_M = [500, 1000, 2000, 3000, 5000];
+export const RADIUS_OPTIONS_M = [500, 1000, 2000, 5000];
 
 export const DEFAULT_FILTERS = { isOpenNow: false, kinds: [], tags: [], radiusM: 1000 };
 

@@ -4,11 +4,12 @@ import Search from 'lucide-react-native/icons/search';
 import SearchX from 'lucide-react-native/icons/search-x';
 import TrainFront from 'lucide-react-native/icons/train-front';
 import X from 'lucide-react-native/icons/x';
-import { useState } from 'react';
+import { useEffect, useRef, useState } from 'react';
 import { Keyboard, View } from 'react-native';
 
 import { getBarKind } from '../../constants/barKinds';
 import { usePlaceSearch } from '../../hooks/usePlaces';
+import { motion } from '../../styles';
 import { getCountryName } from '../../utils/countries';
 import EmptyState from '../EmptyState';
 import IconButton from '../IconButton';
@@ -31,6 +32,14 @@ const PLACE_ICONS = { town: Building2, neighbourhood: MapPinned, station: TrainF
 export default function PlaceSearch({ center, autoFocus, onSelect, footer, children }) {
   const [text, setText] = useState('');
   const query = usePlaceSearch(text, center);
+  const inputRef = useRef(null);
+
+  // The keyboard waits for the enclosing sheet, which it would displace while that slides in.
+  useEffect(() => {
+    if (!autoFocus) return undefined;
+    const timer = setTimeout(() => inputRef.current.focus(), 2 * motion.spring);
+    return () => clearTimeout(timer);
+  }, [autoFocus]);
 
   function selectPlace(place) {
     Keyboard.dismiss();
@@ -41,6 +50,7 @@ export default function PlaceSearch({ center, autoFocus, onSelect, footer, child
   return (
     <>
       <TextField
+        ref={inputRef}
         label="Search a bar or place"
         placeholder="Bar, neighbourhood or town"
         hideLabel
@@ -49,7 +59,6 @@ export default function PlaceSearch({ center, autoFocus, onSelect, footer, child
         value={text}
         onChangeText={setText}
         maxLength={MAX_QUERY_LENGTH}
-        autoFocus={autoFocus}
         autoCorrect={false}
         returnKeyType="search"
         right={

@@ -26,6 +26,7 @@ export default function BarListSheet({
   bars,
   now,
   filters,
+  hasLocationNotice,
   onChangeFilters,
   onOpenFilters,
   onPressBar,
@@ -98,7 +99,7 @@ export default function BarListSheet({
           <View style={styles.notices}>
             <SyncBanner />
             {hasResult && <StaleDataBanner query={query} />}
-            <LocationNotice />
+            {hasLocationNotice && <LocationNotice />}
           </View>
         }
         ListEmptyComponent={renderEmptyState()}

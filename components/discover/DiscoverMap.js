@@ -13,7 +13,7 @@ import MapCanvas from '../map/MapCanvas';
 import UserDot from '../map/UserDot';
 
 // The camera frames the inner part of the radius, where most of the list's first rows are.
-const FRAMED_RADIUS_RATIO = 0.45;
+const FRAMED_RADIUS_RATIO = 0.22;
 // Panning this part of the radius away from the centre offers a new search.
 const PANNED_RADIUS_RATIO = 0.6;
 

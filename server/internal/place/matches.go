@@ -18,12 +18,13 @@ const (
 	localBarRadiusM = 15_000
 )
 
-// A score is the sum of three parts, each in orders of magnitude of population. The match adds 3
-// when exact and 1 for a prefix, and a typo subtracts 1. Size is the logarithm of the population,
-// at least 3. Nearness adds up to 3, and half of that at about 30 km.
+// A score is the sum of three parts, each in orders of magnitude of population. The match adds up
+// to 3 when exact, 1 for a prefix and 0 for a prefix of an alternate name, and a typo subtracts 1.
+// Size is the logarithm of the population, at least 3.5.
+// Nearness adds up to 3, and half of that at about 30 km.
 const rankingSQL = `
 	SELECT id, kind, name, region, country, lat, lon FROM (
-		SELECT *, match_score + log(greatest(population, 1000)::float8) + coalesce(
+		SELECT *, match_score + log(greatest(population, 3000)::float8) + coalesce(
 			3 / (1 + 3.7 * sqrt((lat - @lat)^2 + (cosd(lat) * least(abs(lon - @lon), 360 - abs(lon - @lon)))^2)), 0) AS score
 		FROM (
 			SELECT places.id, kind, name, region, country, lat, lon, population, match_score
@@ -36,7 +37,7 @@ const rankingSQL = `
 	ORDER BY score DESC, id LIMIT @limit`
 
 const placePrefixSQL = `
-	SELECT place_id, CASE WHEN search_name = @name THEN 3 WHEN is_primary THEN 1 ELSE 0.5::float8 END AS match_score
+	SELECT place_id, CASE WHEN search_name = @name THEN CAST(@exact_score AS float8) WHEN is_primary THEN 1 ELSE 0 END AS match_score
 	FROM place_names WHERE search_name >= @name AND search_name < @name_end`
 
 const placeTypoSQL = `
@@ -49,7 +50,7 @@ const placeTypoSQL = `
 		AND search_name LIKE ANY (string_to_array(@patterns, '|'))`
 
 const barPrefixSQL = `
-	(SELECT id, name, lat, lon, CASE WHEN search_name = @name THEN 3 ELSE 1 END AS match_score FROM bars
+	(SELECT id, name, lat, lon, CASE WHEN search_name = @name THEN CAST(@exact_score AS float8) ELSE 1 END AS match_score FROM bars
 	WHERE search_name >= @name AND search_name < @name_end AND @is_discoverable
 	ORDER BY search_name LIMIT 200)`
 
@@ -68,6 +69,8 @@ func loadMatches(db *gorm.DB, viewerID uuid.UUID, query searchQuery, origin *geo
 	values := map[string]any{
 		"name": name, "name_end": getPrefixEnd(name), "is_discoverable": bar.MatchDiscoverable(viewerID),
 		"lat": nil, "lon": nil, "limit": maxMatchCount,
+		// A short query is more likely the start of a name than a whole one.
+		"exact_score": min(3, float64(len(name))/2),
 	}
 	if len(name) < minPrefixBytes {
 		values["name_end"] = name + " "

@@ -63,6 +63,14 @@ func TestMajorCityOutranksANearbyBarThatStartsWithItsName(t *testing.T) {
 	assert.Equal(t, "London, GB", describeFirst(search(server.SignIn("alex"), "london", &center)))
 }
 
+func TestNearbyBarOutranksDistantTownsForAShortPrefix(t *testing.T) {
+	server := servertest.New(t)
+	servertest.LoadTowns(t, server.DB, "Helsinki", "Kai", "Kaifeng", "Cairo")
+	server.InsertBar(center, model.Bar{Name: "Kaisla"})
+
+	assert.Equal(t, "Kaisla, FI", describeFirst(search(server.SignIn("alex"), "kai", &center)))
+}
+
 func TestNearbyBarsMatchByAnyWordOrWithATypo(t *testing.T) {
 	server := servertest.New(t)
 	servertest.LoadTowns(t, server.DB, "Helsinki")
