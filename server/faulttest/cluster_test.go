@@ -27,7 +27,7 @@ type cluster struct {
 
 func startCluster(t *testing.T) *cluster {
 	// t.TempDir is inside a directory that only the current user can enter.
-	directory, err := os.MkdirTemp("", "hopline-postgresql-") //nolint:usetesting
+	directory, err := os.MkdirTemp("", "hopline-postgresql-")
 	require.NoError(t, err)
 	t.Cleanup(func() { require.NoError(t, os.RemoveAll(directory)) })
 	c := &cluster{t: t, directory: directory, port: servicetest.FindFreePorts(t, 1)[0]}

@@ -18,7 +18,7 @@ import (
 )
 
 // RevokeAppleTokenTask is the outbox kind whose payload is an Apple refresh token.
-const RevokeAppleTokenTask = "revoke-apple-token" //nolint:gosec // This is a task name, not a credential.
+const RevokeAppleTokenTask = "revoke-apple-token"
 
 // Delete deletes the account in one transaction.
 func (s *Service) Delete(ctx context.Context, userID uuid.UUID) error {

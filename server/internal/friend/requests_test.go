@@ -52,7 +52,9 @@ func TestRepeatedRequestNotifiesOnce(t *testing.T) {
 	server := servertest.New(t)
 	alex, mia := server.SignIn("alex"), server.SignIn("mia")
 
-	assert.Equal(t, requestFriendship(alex, mia), requestFriendship(alex, mia)) //nolint:testifylint // The calls send two requests.
+	firstPath, secondPath := requestFriendship(alex, mia), requestFriendship(alex, mia)
+
+	assert.Equal(t, firstPath, secondPath)
 	assert.Len(t, listNotificationTexts(mia), 1)
 }
 
