@@ -35,6 +35,11 @@ export default function DiscoverScreen({ navigation }) {
     [navigation],
   );
 
+  // A screen that another covers can lay out at height 0, which is no valid snap point.
+  function measureHeight({ nativeEvent: { layout } }) {
+    if (layout.height > 0) setHeight(layout.height);
+  }
+
   function openAddBar() {
     closeSheet();
     navigation.navigate('AddBar', { lat: origin.lat, lon: origin.lon });
@@ -51,7 +56,7 @@ export default function DiscoverScreen({ navigation }) {
   const restingListHeight = Math.max(Math.round(height * RESTING_LIST_RATIO), minListHeight);
 
   return (
-    <View style={styles.screen} onLayout={(event) => setHeight(event.nativeEvent.layout.height)}>
+    <View style={styles.screen} onLayout={measureHeight}>
       {center || isLocating ? (
         <>
           <DiscoverMap
