@@ -94,3 +94,26 @@ func TestTurningSharingOffDeletesThePosition(t *testing.T) {
 
 	assert.Zero(t, server.CountRows("positions"))
 }
+
+func TestConcurrentDeletionsAndCheckInsLeaveTheCrawlWithTheRemainingMember(t *testing.T) {
+	server := servertest.New(t)
+	for range 5 {
+		alex, mia, jon := server.SignIn("alex"), server.SignIn("mia"), server.SignIn("jon")
+		server.MakeFriends(alex, mia, jon)
+		crawl := server.StartCrawl(openapi.CrawlModePlain, alex, mia, jon)
+
+		responses := servertest.SendInParallel(
+			func() servertest.Response { return alex.Delete("/me") },
+			func() servertest.Response { return mia.Delete("/me") },
+			func() servertest.Response { return jon.CheckIn(crawl.Bars[0]) },
+			func() servertest.Response { return mia.CheckIn(crawl.Bars[0]) },
+		)
+
+		for _, response := range responses[:3] {
+			response.RequireSuccess()
+		}
+		assert.Less(t, responses[3].Status, http.StatusInternalServerError, "body: %s", responses[3].Body)
+		assert.Equal(t, jon.ID, crawl.GetView(jon).OrganiserID)
+		jon.Delete("/me").RequireSuccess()
+	}
+}
