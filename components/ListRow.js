@@ -13,6 +13,7 @@ export default function ListRow({
   titleColor,
   subtitle,
   subtitleColor = colors.textMuted,
+  subtitleLineCount,
   icon: Icon,
   iconColor = colors.textMuted,
   left,
@@ -37,7 +38,7 @@ export default function ListRow({
             {title}
           </Text>
           {subtitle ? (
-            <Text variant="small" color={subtitleColor}>
+            <Text variant="small" color={subtitleColor} numberOfLines={subtitleLineCount}>
               {subtitle}
             </Text>
           ) : null}

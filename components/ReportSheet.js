@@ -83,6 +83,7 @@ function ReportForm({ target, onSent }) {
       </RowGroup>
       <TextField
         label="Details (optional)"
+        placeholder="What should we know?"
         value={details}
         onChangeText={setDetails}
         maxLength={MAX_DETAILS_LENGTH}

@@ -1,7 +1,7 @@
 import { BottomSheetBackdrop, BottomSheetModal, BottomSheetScrollView } from '@gorhom/bottom-sheet';
 import X from 'lucide-react-native/icons/x';
 import { useEffect, useRef } from 'react';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { Keyboard, StyleSheet, useWindowDimensions, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import useAndroidBack from '../hooks/useAndroidBack';
 import { colors, radius, spacing } from '../styles';
@@ -26,6 +26,8 @@ function PresentedSheet({ title, subtitle, onClose, scroll = true, tall = !scrol
   const { height: windowHeight } = useWindowDimensions();
 
   useEffect(() => {
+    // The keyboard of the screen below would cover the sheet.
+    Keyboard.dismiss();
     modalRef.current.present();
   }, []);
   useAndroidBack(onClose);
@@ -68,6 +70,7 @@ function PresentedSheet({ title, subtitle, onClose, scroll = true, tall = !scrol
       topInset={insets.top}
       keyboardBehavior={tall ? 'extend' : 'interactive'}
       keyboardBlurBehavior="restore"
+      containerComponent={ModalContainer}
       backdropComponent={Backdrop}
       backgroundComponent={Background}
       handleComponent={Handle}
@@ -99,6 +102,15 @@ function PresentedSheet({ title, subtitle, onClose, scroll = true, tall = !scrol
   );
 }
 
+// VoiceOver ignores the siblings of a modal view, and the navigator is a sibling of this one.
+function ModalContainer({ children }) {
+  return (
+    <View accessibilityViewIsModal style={styles.container}>
+      {children}
+    </View>
+  );
+}
+
 function Backdrop({ style, ...backdropProps }) {
   return (
     <BottomSheetBackdrop
@@ -124,6 +136,7 @@ function Handle() {
 }
 
 const styles = StyleSheet.create({
+  container: { position: 'absolute', inset: 0, pointerEvents: 'box-none' },
   backdrop: { backgroundColor: colors.backdrop },
   background: {
     pointerEvents: 'none',

@@ -1,20 +1,33 @@
-import { Text as NativeText } from 'react-native';
+import { StyleSheet, Text as NativeText } from 'react-native';
 import { colors, typography } from '../styles';
 
 // Headings are already large, so they grow less than body text with the system font scale.
 const MAX_FONT_SCALE = { display: 1.3, largeTitle: 1.4, title: 1.5 };
 
 /** `variant` is a key of `typography`. `muted` is short for `color={colors.textMuted}`. */
-export default function Text({ variant = 'body', muted, color, align, style, ...textProps }) {
+export default function Text({
+  variant = 'body',
+  muted,
+  color,
+  align = 'left',
+  style,
+  ...textProps
+}) {
   return (
     <NativeText
       maxFontSizeMultiplier={MAX_FONT_SCALE[variant] ?? 2}
       style={[
         typography[variant],
         { color: color ?? (muted ? colors.textMuted : colors.text), textAlign: align },
+        styles.direction,
         style,
       ]}
       {...textProps}
     />
   );
 }
+
+const styles = StyleSheet.create({
+  // The interface is English, so a sentence that starts with an Arabic name still runs left to right.
+  direction: { writingDirection: 'ltr' },
+});

@@ -34,7 +34,7 @@ test('turning location sharing on saves it', async () => {
   const { api, services } = await renderSettings({
     'PATCH /me': ({ body }) => ({ ...TEST_USER, ...body }),
   });
-  fireEvent(screen.getByLabelText('Location sharing'), 'valueChange', true);
+  fireEvent.press(screen.getByRole('switch', { name: 'Location sharing' }));
 
   await waitFor(async () => expect((await loadSession(services)).user.shareLocation).toBe(true));
   expect(api.getRequests('PATCH /me')[0].body).toEqual({ shareLocation: true });
@@ -42,10 +42,10 @@ test('turning location sharing on saves it', async () => {
 
 test('a switch reverts and states the cause when the save fails', async () => {
   await renderSettings({ 'PATCH /me': networkError() });
-  fireEvent(screen.getByLabelText('Notifications'), 'valueChange', false);
+  fireEvent.press(screen.getByRole('switch', { name: 'Notifications' }));
 
   expect(await screen.findByText(/Needs a connection/)).toBeOnTheScreen();
-  expect(screen.getByLabelText('Notifications')).toHaveProp('value', true);
+  expect(screen.getByRole('switch', { name: 'Notifications' })).toBeChecked();
 });
 
 test('the export is shared as a JSON file', async () => {

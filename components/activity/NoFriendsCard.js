@@ -10,7 +10,7 @@ export default function NoFriendsCard() {
       icon={UserPlus}
       iconColor={colors.textAccent}
       title="Add your first friend"
-      subtitle="See their nights and race them for points"
+      subtitle="Follow their nights and points"
       onPress={() => navigation.navigate('Friends')}
     />
   );

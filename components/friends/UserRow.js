@@ -8,6 +8,7 @@ export default function UserRow({ user, ...rowProps }) {
       card
       title={user.displayName}
       subtitle={`@${user.username}`}
+      subtitleLineCount={1}
       left={<Avatar user={user} />}
       {...rowProps}
     />

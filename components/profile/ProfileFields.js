@@ -88,6 +88,6 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     justifyContent: 'space-evenly',
     gap: spacing.lg,
-    marginBottom: spacing.sm,
+    marginVertical: spacing.sm,
   },
 });
