@@ -17,7 +17,7 @@ export default function SegmentedControl({ label, options, value, onChange, disa
             aria-label={option.label}
             aria-selected={isSelected}
             disabled={disabled}
-            style={styles.target}
+            style={[styles.target, options.length === 2 && styles.half]}
             onPress={() => {
               playSelectionHaptic();
               onChange(option.value);
@@ -43,6 +43,7 @@ export default function SegmentedControl({ label, options, value, onChange, disa
 const styles = StyleSheet.create({
   track: { flexDirection: 'row', borderRadius: radius.pill, backgroundColor: colors.surface },
   target: { flexGrow: 1, flexShrink: 1, minHeight: sizes.touchTarget, padding: spacing.xs },
+  half: { width: '50%' },
   segment: {
     flexGrow: 1,
     alignItems: 'center',

@@ -25,7 +25,9 @@ export default function StatTile({ value, label, color, style, ...cardProps }) {
 
 const styles = StyleSheet.create({
   tile: {
-    flex: 1,
+    flexGrow: 1,
+    flexShrink: 1,
+    flexBasis: 0,
     justifyContent: 'center',
     paddingHorizontal: spacing.xs,
     paddingVertical: spacing.md,

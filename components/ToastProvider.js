@@ -68,7 +68,7 @@ function Toast({ message, tone, actionLabel, onAction, visible, onDismiss }) {
       // showToast has announced the message on both platforms.
       accessibilityLiveRegion="none"
       style={styles.toast}
-      wrapperStyle={!action && styles.inert}
+      pointerEvents={action ? 'box-none' : 'none'}
     >
       <View style={styles.content}>
         <Icon size={sizes.icon} color={color} />
@@ -91,7 +91,6 @@ const styles = StyleSheet.create({
     ...shadows.floating,
   },
   content: { flexDirection: 'row', alignItems: 'center', gap: spacing.md },
-  inert: { pointerEvents: 'none' },
   message: { flex: 1 },
   action: { minHeight: sizes.touchTarget },
 });

@@ -53,12 +53,15 @@ export default function AgeCheckScreen({ navigation, route }) {
     <Screen
       header={<WizardHeader step={isVerified ? 3 : 1} stepCount={SIGN_UP_STEP_COUNT} />}
       footer={
-        <Button
-          label="Continue"
-          disabledReason={disabledReason}
-          loading={checkAge.isPending}
-          onPress={submitAge}
-        />
+        <>
+          {checkAge.isError && <Banner tone="danger" message={getErrorMessage(checkAge.error)} />}
+          <Button
+            label="Continue"
+            disabledReason={disabledReason}
+            loading={checkAge.isPending}
+            onPress={submitAge}
+          />
+        </>
       }
     >
       <PageTitle
@@ -79,7 +82,6 @@ export default function AgeCheckScreen({ navigation, route }) {
         value={countryName}
         onPress={() => setOpenPicker('country')}
       />
-      {checkAge.isError && <Banner tone="danger" message={getErrorMessage(checkAge.error)} />}
       {openPicker === 'birthDate' && (
         <DateTimePicker
           mode="date"

@@ -4,6 +4,7 @@ import PageTitle from '../components/PageTitle';
 import ProfileFields, { getIncompleteReason } from '../components/profile/ProfileFields';
 import Screen from '../components/Screen';
 import WizardHeader from '../components/WizardHeader';
+import { useScrollToError } from '../hooks/useScrollToError';
 import { useSignUp } from '../hooks/useSignIn';
 import { SIGN_UP_STEP_COUNT } from '../navigation/signUpRoute';
 import { avatarColors } from '../styles';
@@ -17,6 +18,7 @@ export default function CreateProfileScreen({ route }) {
     avatarColor: Math.floor(Math.random() * avatarColors.length),
   }));
   const signUp = useSignUp();
+  const scrollRef = useScrollToError(signUp.error);
   const incompleteReason = getIncompleteReason(profile);
 
   function changeProfile(nextProfile) {
@@ -34,6 +36,7 @@ export default function CreateProfileScreen({ route }) {
 
   return (
     <Screen
+      scrollRef={scrollRef}
       header={<WizardHeader step={SIGN_UP_STEP_COUNT} stepCount={SIGN_UP_STEP_COUNT} />}
       footer={
         <Button

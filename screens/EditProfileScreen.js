@@ -8,6 +8,7 @@ import Screen from '../components/Screen';
 import { useAuth } from '../context/AuthContext';
 import { useDiscardPrompt } from '../hooks/useDiscardPrompt';
 import { useUpdateMe } from '../hooks/useMe';
+import { useScrollToError } from '../hooks/useScrollToError';
 import useToast from '../hooks/useToast';
 
 export default function EditProfileScreen({ navigation }) {
@@ -18,6 +19,7 @@ export default function EditProfileScreen({ navigation }) {
   const { showToast } = useToast();
   const edits = Object.entries(profile).filter(([field, value]) => value !== user[field]);
   const discardPrompt = useDiscardPrompt(edits.length > 0);
+  const scrollRef = useScrollToError(updateMe.error);
   const incompleteReason = getIncompleteReason(profile);
 
   function changeProfile(nextProfile) {
@@ -46,6 +48,7 @@ export default function EditProfileScreen({ navigation }) {
 
   return (
     <Screen
+      scrollRef={scrollRef}
       header={<Header title="Edit profile" />}
       footer={
         <Button

@@ -50,7 +50,6 @@ export default function ProfileFields({
         />
       </View>
       {photoActions}
-      {error && !invalidField && <Banner tone="danger" message={getErrorMessage(error)} />}
       <TextField
         label="Display name"
         placeholder="What friends call you"
@@ -78,6 +77,7 @@ export default function ProfileFields({
         onChangeText={(username) => onChange({ ...profile, username })}
         onSubmitEditing={onSubmit}
       />
+      {error && !invalidField && <Banner tone="danger" message={getErrorMessage(error)} />}
     </>
   );
 }

@@ -13,6 +13,7 @@ export default function StatRow({ stats }) {
           value={formatNumber(count)}
           label={count === 1 ? noun : `${noun}s`}
           color={color}
+          style={styles.tile}
         />
       ))}
     </View>
@@ -21,4 +22,6 @@ export default function StatRow({ stats }) {
 
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', gap: spacing.sm },
+  // A long label widens its tile instead of wrapping.
+  tile: { flexBasis: 'auto', minWidth: '20%' },
 });
