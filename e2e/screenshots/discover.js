@@ -109,6 +109,17 @@ module.exports = {
     await phone.capture('bar-location-denied');
   },
 
+  async picker(openApp) {
+    const phone = await openApp({ user: await createUser() });
+    await phone.navigate('CrawlEditor', {});
+    await phone.tap(/^Add (a )?stop/);
+    await phone.waitForText('Add a missing bar');
+    await phone.capture('picker');
+    await phone.fill('Search a bar or place', 'zzzzqq');
+    await phone.waitForText('Nothing by that name');
+    await phone.capture('picker-no-results');
+  },
+
   async generator(openApp) {
     const phone = await openApp({ user: await createUser() });
     await phone.navigate('Generator');

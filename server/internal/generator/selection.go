@@ -13,10 +13,8 @@ import (
 	"hopline/internal/schedule"
 )
 
+// A penalty is in metres of walking.
 const (
-	// detourRatio estimates a street walk from the straight line.
-	detourRatio = 1.3
-	// A penalty is in metres of walking.
 	repeatedKindPenaltyM = 150
 	earlyClubPenaltyM    = 1000
 )
@@ -104,8 +102,8 @@ func (r *planRequest) computeStepCost(chosen []model.Bar, next candidate, isLast
 	if r.vibe == openapi.VibeMixed && next.Kind == previous.Kind {
 		costM += repeatedKindPenaltyM
 	}
-	distanceM := geo.DistanceM(previous.Point(), next.Point())
-	return costM + distanceM, int(distanceM * detourRatio)
+	legM = routing.EstimateDistanceM(previous.Point(), next.Point())
+	return costM + float64(legM), legM
 }
 
 func (r *planRequest) canEndAt(bar model.Bar) bool {

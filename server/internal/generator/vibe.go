@@ -11,10 +11,10 @@ import (
 
 // A bonus is the extra walk, in metres, that a sign of the vibe is worth.
 const (
-	voteBonusM    = 500
-	kindBonusM    = 400
-	mapTagBonusM  = 300
-	keywordBonusM = 250
+	voteBonusM    = 650
+	kindBonusM    = 500
+	mapTagBonusM  = 400
+	keywordBonusM = 300
 )
 
 // vibeProfile filters by kind and ranks by the other fields, because map data rarely states a vibe.

@@ -18,10 +18,12 @@ const (
 	localBarRadiusM = 15_000
 )
 
-// A score is the sum of three parts, each in orders of magnitude of population. The match adds up
-// to 3 when exact, 1 for a prefix and 0 for a prefix of an alternate name, and a typo subtracts 1.
-// Size is the logarithm of the population, at least 3.5.
-// Nearness adds up to 3, and half of that at about 30 km.
+// A score is the sum of three parts, each in orders of magnitude of population:
+//   - match: up to 3 when exact, 1 for a prefix, 0 for a prefix of an alternate name, -1 for a typo;
+//   - size: the logarithm of the population, at least 3.5;
+//   - nearness: up to 3, and half of that at about 30 km.
+//
+// The lateral join keeps the planner from scanning every place for a frequent prefix such as "san".
 const rankingSQL = `
 	SELECT id, kind, name, region, country, lat, lon FROM (
 		SELECT *, match_score + log(greatest(population, 3000)::float8) + coalesce(
@@ -29,7 +31,7 @@ const rankingSQL = `
 		FROM (
 			SELECT places.id, kind, name, region, country, lat, lon, population, match_score
 			FROM (SELECT place_id, max(match_score) AS match_score FROM (%s) AS names GROUP BY place_id) AS best_names
-			JOIN places ON places.id = place_id
+			CROSS JOIN LATERAL (SELECT * FROM places WHERE id = place_id LIMIT 1) AS places
 			UNION ALL
 			SELECT id, 'bar', name, '', '', lat, lon, 0, max(match_score) FROM (%s) AS matched_bars GROUP BY id, name, lat, lon
 		) AS matches
@@ -38,7 +40,8 @@ const rankingSQL = `
 
 const placePrefixSQL = `
 	SELECT place_id, CASE WHEN search_name = @name THEN CAST(@exact_score AS float8) WHEN is_primary THEN 1 ELSE 0 END AS match_score
-	FROM place_names WHERE search_name >= @name AND search_name < @name_end`
+	FROM place_names
+	WHERE search_name >= @name AND search_name < @name_end AND (is_primary OR search_name = @name OR @allows_alternate_prefix)`
 
 const placeTypoSQL = `
 	UNION ALL
@@ -69,6 +72,7 @@ func loadMatches(db *gorm.DB, viewerID uuid.UUID, query searchQuery, origin *geo
 	values := map[string]any{
 		"name": name, "name_end": getPrefixEnd(name), "is_discoverable": bar.MatchDiscoverable(viewerID),
 		"lat": nil, "lon": nil, "limit": maxMatchCount,
+		"allows_alternate_prefix": len(name) >= minAlternatePrefixBytes,
 		// A short query is more likely the start of a name than a whole one.
 		"exact_score": min(3, float64(len(name))/2),
 	}

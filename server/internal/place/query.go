@@ -10,6 +10,8 @@ import (
 const (
 	// minPrefixBytes keeps a prefix selective: three Latin letters, or one CJK character.
 	minPrefixBytes = 3
+	// minAlternatePrefixBytes is longer, because some alternate name of every city starts with "san".
+	minAlternatePrefixBytes = 4
 	// Queries of this many characters also match names that are one typo away.
 	minLengthForTypo = 5
 	maxLengthForTypo = 30
