@@ -143,6 +143,19 @@ test('acceptance 6: golf ranks a tie as 1, 1, 3 and shows the full card', async 
   expect(screen.getByLabelText('Jon: 2 over, hole 1 5, hole 2 2, hole 3 4')).toBeOnTheScreen();
 });
 
+test('a member without a score is left off the card', async () => {
+  await renderResults(
+    createResults({
+      crawl: { mode: 'golf' },
+      golf: { totalPar: 9, rows: [createGolfRow(ALEX, [3, 2, 4]), createGolfRow(JON)] },
+      players: [createPlayer(ALEX, 1, { golfScore: 0 })],
+    }),
+  );
+
+  expect(screen.getByRole('heading', { name: 'Round complete' })).toBeOnTheScreen();
+  expect(screen.queryByText('Jon')).toBeNull();
+});
+
 test('a provisional result says when it becomes final', async () => {
   await renderResults({ ...RACE_RESULTS, isFinal: false });
 

@@ -1,4 +1,5 @@
 import { teamColors } from '../styles';
+import { decodePolyline } from './geo';
 
 /** @typedef {import('../api/schema').components['schemas']} Schemas */
 /** @typedef {ReturnType<typeof buildLiveView>} LiveView */
@@ -54,6 +55,18 @@ export function getStopStatus(stop, nextStop) {
   if (stop.isReached) return 'done';
   if (stop.id === nextStop?.id) return 'current';
   return stop.isHidden ? 'hidden' : 'upcoming';
+}
+
+/**
+ * Returns the points of the walk that matters now: the one to the next stop, or else the last one
+ * taken. A spectator of a race gets every visible stop.
+ */
+export function listLegPoints({ crawl, stops, groupStop, nextStop, myTeam }) {
+  const target = nextStop?.bar ? nextStop : groupStop;
+  if (!target || (crawl.mode === 'race' && !myTeam)) {
+    return stops.map((stop) => stop.bar).filter(Boolean);
+  }
+  return [target.bar, ...decodePolyline(target.leg?.geometry)];
 }
 
 /** Returns the options of useCheckIn for the stops at which the user may check in now. */

@@ -39,17 +39,15 @@ function listTeamStandings({ crawl, teams, players, winnerTeamId }) {
 
 function listPlayerStandings({ crawl, players }) {
   const isGolf = crawl.mode === 'golf';
-  return players
-    .filter((player) => !isGolf || player.golfScore !== undefined)
-    .map(({ userId, user, rank, isWinner, points, golfScore }) => ({
-      id: userId,
-      name: user.displayName,
-      rank,
-      color: avatarColors[user.avatarColor],
-      users: [user],
-      isWinner,
-      score: isGolf ? formatSignedNumber(golfScore) : `${points} pts`,
-    }));
+  return players.map(({ userId, user, rank, isWinner, points, golfScore }) => ({
+    id: userId,
+    name: user.displayName,
+    rank,
+    color: avatarColors[user.avatarColor],
+    users: [user],
+    isWinner,
+    score: isGolf ? formatSignedNumber(golfScore) : `${points} pts`,
+  }));
 }
 
 /** "Owls win!", "Mia wins!", "Mia and Jon share the win!", or a line for a night with no winner. */

@@ -1,19 +1,25 @@
 import { useServerTime } from '../../hooks/useServerTime';
 import { formatOutOfRange } from '../../utils/checkIn';
-import { formatDuration } from '../../utils/format';
+import { formatDistance, formatDuration } from '../../utils/format';
+import { getDistanceM } from '../../utils/geo';
 import Banner from '../Banner';
 import LocationNotice from '../location/LocationNotice';
 import Text from '../Text';
 
-/** Explains the state of a CheckInButton. `readyMessage` shows while nothing is in its way. */
-export default function CheckInHint({ checkIn, readyMessage }) {
+/** Explains the state of a CheckInButton. `namesBar` is for a screen that shows several bars. */
+export default function CheckInHint({ checkIn, namesBar = false }) {
   const { status, permission, position, bar, refusalMessage } = checkIn;
 
   if (status === 'frozen') return null;
   if (status === 'blocked' || permission === 'undetermined') return <LocationNotice />;
   if (status === 'busy') return <Hint>Checking your position…</Hint>;
   if (status === 'pending') return <Hint>Your check-in will send when you have signal.</Hint>;
-  if (status === 'outOfRange') return <Hint>{formatOutOfRange(position, bar)}</Hint>;
+  if (status === 'outOfRange') {
+    const message = namesBar
+      ? `Check in at ${bar.name}, ${formatDistance(getDistanceM(position, bar))} away.`
+      : formatOutOfRange(position, bar);
+    return <Hint>{message}</Hint>;
+  }
   if (refusalMessage) {
     return (
       <Banner
@@ -25,7 +31,7 @@ export default function CheckInHint({ checkIn, readyMessage }) {
     );
   }
   if (status === 'cooldown') return <CooldownHint endsAt={checkIn.cooldownEndsAt} />;
-  return readyMessage ? <Hint>{readyMessage}</Hint> : null;
+  return namesBar && bar ? <Hint>At {bar.name}?</Hint> : null;
 }
 
 function CooldownHint({ endsAt }) {

@@ -102,7 +102,13 @@ function PlayerCell({ row, stops, user, isOwn, ...viewProps }) {
   return (
     <Container accessible aria-label={`${name}: ${describeRow(row, stops)}`} {...viewProps}>
       <Avatar user={user} size={24} />
-      <Text variant="small" numberOfLines={1} maxFontSizeMultiplier={1.3} style={styles.name}>
+      <Text
+        variant="small"
+        numberOfLines={1}
+        align="left"
+        maxFontSizeMultiplier={1.3}
+        style={styles.name}
+      >
         {name}
       </Text>
     </Container>

@@ -42,7 +42,7 @@ export default function HomeSafeRow({ crawlId }) {
           nextStatus && (
             <Button
               compact
-              variant="text"
+              variant="secondary"
               label={ROLL_CALL_STATUSES[nextStatus].actionLabel}
               loading={updateRollCall.isPending}
               onPress={() => setStatus(nextStatus)}

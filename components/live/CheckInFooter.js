@@ -9,7 +9,7 @@ export default function CheckInFooter({ live, children }) {
   const checkIn = useCheckIn(getCheckInOptions(live));
   return (
     <>
-      <CheckInHint checkIn={checkIn} readyMessage={checkIn.bar && `At ${checkIn.bar.name}?`} />
+      <CheckInHint checkIn={checkIn} namesBar />
       <ButtonRow>
         {children}
         <CheckInButton checkIn={checkIn} />

@@ -22,9 +22,9 @@ export default function LateJoiners({ live: { crawl, members, teams, stops } }) 
     <Card key={user.id} variant="glow" padded={false} style={styles.card}>
       <ListRow
         left={<Avatar user={user} />}
-        title={`${user.displayName} needs a team`}
+        title={user.displayName}
         subtitle={
-          openTeams.length > 0 ? 'Joined after the start' : 'Every team is on its final stop'
+          openTeams.length > 0 ? 'Joined late and needs a team' : 'Every team is on its final stop'
         }
       />
       <TeamChips

@@ -1,6 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import Trophy from 'lucide-react-native/icons/trophy';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 import Animated, { FadeIn } from 'react-native-reanimated';
 
 import { POINTS } from '../../constants/points';
@@ -9,7 +9,6 @@ import { formatNames } from '../../utils/formatNames';
 import Button from '../Button';
 import SpotlightCard from '../live/SpotlightCard';
 import StopCard from '../live/StopCard';
-import Confetti from '../results/Confetti';
 import Tag from '../Tag';
 import Text from '../Text';
 import ClueCard from './ClueCard';
@@ -71,23 +70,20 @@ function FinishCard({ live: { crawl, myTeam, winnerTeam } }) {
   const navigation = useNavigation();
   const hasWon = myTeam === winnerTeam;
   return (
-    <View>
-      <SpotlightCard
-        overline="Finished"
-        title={hasWon ? `${myTeam.name} win!` : 'You made it'}
-        message={hasWon ? 'Your team got there first.' : `${winnerTeam.name} got there first.`}
-        right={hasWon && <Tag icon={Trophy} label={`+${POINTS.race_win}`} color={colors.points} />}
-      >
-        <Button
-          compact
-          variant="secondary"
-          label="See the standings"
-          style={styles.action}
-          onPress={() => navigation.navigate('Results', { crawlId: crawl.id })}
-        />
-      </SpotlightCard>
-      {hasWon && <Confetti height={90} />}
-    </View>
+    <SpotlightCard
+      overline="Finished"
+      title={hasWon ? `${myTeam.name} win!` : 'You made it'}
+      message={hasWon ? 'Your team got there first.' : `${winnerTeam.name} got there first.`}
+      right={hasWon && <Tag icon={Trophy} label={`+${POINTS.race_win}`} color={colors.points} />}
+    >
+      <Button
+        compact
+        variant="secondary"
+        label="See the standings"
+        style={styles.action}
+        onPress={() => navigation.navigate('Results', { crawlId: crawl.id })}
+      />
+    </SpotlightCard>
   );
 }
 

@@ -33,7 +33,7 @@ export default function SabotageSheet({ live: { crawl, teams, myTeam, stops }, o
   function getDisabledReason() {
     if (myTeam.sabotageLeft === 0) return 'Your team has used all its sabotages.';
     if (targets.length === 0) return 'No team can be frozen right now.';
-    return target ? undefined : 'Pick a team to freeze.';
+    return target || !isOnline ? undefined : 'Pick a team to freeze.';
   }
 
   function freezeTarget() {
@@ -51,7 +51,7 @@ export default function SabotageSheet({ live: { crawl, teams, myTeam, stops }, o
     <Sheet
       visible
       title="Freeze a team"
-      subtitle={`They can't check in for 5 minutes. ${formatCount(myTeam.sabotageLeft, 'sabotage')} left.`}
+      subtitle={`${formatCount(myTeam.sabotageLeft, 'sabotage')} left. A frozen team can't check in for 5 minutes.`}
       onClose={onClose}
     >
       <View role="radiogroup" aria-label="Team to freeze" style={styles.teams}>

@@ -56,7 +56,13 @@ function TeamRow({ team, stopCount, isMine, isWinner, onPress }) {
 
   return (
     <Touchable aria-label={label.filter(Boolean).join(', ')} style={styles.row} onPress={onPress}>
-      <Text variant="smallStrong" color={team.color} numberOfLines={2} style={styles.name}>
+      <Text
+        variant="smallStrong"
+        color={team.color}
+        align="left"
+        numberOfLines={2}
+        style={styles.name}
+      >
         {team.name}
       </Text>
       <View style={[styles.segments, stopCount > 8 && styles.denseSegments]}>
@@ -85,7 +91,7 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     gap: spacing.sm,
   },
-  name: { width: '26%' },
+  name: { width: '30%' },
   segments: { flex: 1, flexDirection: 'row', gap: spacing.xs },
   denseSegments: { gap: 2 },
   segment: { flex: 1, height: 8, borderRadius: radius.pill, backgroundColor: colors.border },

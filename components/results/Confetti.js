@@ -9,17 +9,18 @@ import Animated, {
 
 import { colors } from '../../styles';
 
-const PIECE_COUNT = 26;
+const PIECE_COUNT = 34;
 const FALL_DURATION_MS = 1600;
 const PIECE_COLORS = [colors.danger, colors.success, colors.points, colors.textAccent];
 
-// Multiples of irrational numbers spread the pieces evenly without forming a visible grid.
+// Multiples of irrational numbers spread the pieces evenly without forming a visible grid. The
+// filter keeps the lower centre clear for a headline.
 const PIECES = Array.from({ length: PIECE_COUNT }, (_, index) => ({
   leftRatio: (index * 0.618034) % 1,
   topRatio: ((index + 1) * 0.414214) % 1,
   angle: (index * 67) % 180,
   color: PIECE_COLORS[index % PIECE_COLORS.length],
-}));
+})).filter(({ leftRatio, topRatio }) => topRatio < 0.3 || Math.abs(leftRatio - 0.5) > 0.3);
 
 /** Falls once over the top `height` points of its parent. Under reduced motion it lies still. */
 export default function Confetti({ height }) {

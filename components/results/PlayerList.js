@@ -31,9 +31,7 @@ export default function PlayerList({ crawl, players, userId }) {
           testID="player-result"
           left={
             <>
-              {crawl.mode !== 'race' && (
-                <Rank rank={getRank(crawl, player)} isWinner={player.isWinner} />
-              )}
+              {crawl.mode !== 'race' && <Rank rank={player.rank} isWinner={player.isWinner} />}
               <Avatar user={player.user} size={36} />
             </>
           }
@@ -55,12 +53,8 @@ export default function PlayerList({ crawl, players, userId }) {
   );
 }
 
-const getRank = ({ mode }, { rank, golfScore }) =>
-  mode === 'golf' && golfScore === undefined ? undefined : rank;
-
 function describePlayer(crawl, { golfScore, teamId, checkInCount, challengeCount }) {
   if (crawl.mode === 'golf') {
-    if (golfScore === undefined) return 'No scores';
     return golfScore === 0 ? 'Level par' : `${formatAgainstPar(golfScore)} par`;
   }
   return [

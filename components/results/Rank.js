@@ -10,10 +10,10 @@ export default function Rank({ rank, isWinner }) {
       variant="button"
       align="center"
       color={isWinner ? colors.points : colors.textMuted}
-      aria-label={rank ? formatOrdinal(rank) : 'Not ranked'}
+      aria-label={formatOrdinal(rank)}
       style={styles.rank}
     >
-      {rank ?? '–'}
+      {rank}
     </Text>
   );
 }

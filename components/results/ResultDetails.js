@@ -15,6 +15,7 @@ import TeamResultCard from './TeamResultCard';
 export default function ResultDetails({ results, standings }) {
   const { crawl, players, golf } = results;
   const { id: userId } = useAuth().user;
+  if (players.length === 0) return null;
 
   return (
     <>
@@ -25,7 +26,7 @@ export default function ResultDetails({ results, standings }) {
         <>
           <SectionLabel>The card</SectionLabel>
           <Scorecard
-            card={golf}
+            card={{ ...golf, rows: golf.rows.filter((row) => row.scores.length > 0) }}
             stops={crawl.stops}
             usersById={Object.fromEntries(players.map((player) => [player.userId, player.user]))}
             userId={userId}
