@@ -11,7 +11,6 @@ const { openPhone } = require('./support/phone');
 
 const SCENE_DIRECTORY = path.join(__dirname, 'screenshots');
 const OUTPUT_DIRECTORY = path.join(APP_ROOT, 'screenshots');
-const ANIMATION_DURATION_MS = 700;
 
 const { values: options, positionals: filters } = parseArgs({
   allowPositionals: true,
@@ -32,6 +31,22 @@ function listScenes() {
     );
 }
 
+/** Runs in the page. Resolves once no control or dialog has moved for half a second. */
+async function waitForStableLayout() {
+  const readLayout = () =>
+    JSON.stringify([...document.querySelectorAll('[role]')].map((e) => e.getBoundingClientRect()));
+  // A spinner never stops, so the wait is bounded.
+  for (let sampleCount = 0, layout; sampleCount < 8 && layout !== readLayout(); sampleCount++) {
+    layout = readLayout();
+    await new Promise((resolve) => setTimeout(() => requestAnimationFrame(resolve), 500));
+  }
+  // Playwright scrolls even a clipped view to reach a sheet that is sliding in. No finger can.
+  for (const element of document.querySelectorAll('div')) {
+    if (element.scrollTop && getComputedStyle(element).overflowY === 'hidden')
+      element.scrollTop = 0;
+  }
+}
+
 /** Runs `scene` at `size`, and returns its problems. */
 async function captureScene(browser, scene, size) {
   const [width, height] = size.split('x').map(Number);
@@ -39,7 +54,7 @@ async function captureScene(browser, scene, size) {
   const phones = [];
 
   async function capture({ page }, name) {
-    await page.waitForTimeout(ANIMATION_DURATION_MS);
+    await page.evaluate(waitForStableLayout);
     await page.screenshot({ path: path.join(OUTPUT_DIRECTORY, size, `${scene.area}-${name}.png`) });
     const found = await page.evaluate(findAccessibilityProblems);
     problems.push(...found.map((problem) => `${name}: ${problem}`));

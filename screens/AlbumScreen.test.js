@@ -1,5 +1,5 @@
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
-import { apiError, mockApi } from '../test/api';
+import { apiError, mockApi, networkError } from '../test/api';
 import { renderScreen, TEST_USER } from '../test/render';
 import AlbumScreen from './AlbumScreen';
 
@@ -68,8 +68,8 @@ describe('the grid', () => {
     expect(api.getRequests(UPLOAD_ROUTE)[0].body.get('caption')).toBe('Hole in one');
   });
 
-  test('offline, a new photo shows at once as waiting', async () => {
-    mockAlbum([]);
+  test('offline, with nothing cached, a new photo shows at once as waiting', async () => {
+    mockApi({ 'GET /crawls/c1': networkError(), [LIST_ROUTE]: networkError() });
     await renderGrid({ device: { isAirplaneMode: true } });
     await press('Add photos');
     await press(/Take a photo/);

@@ -31,23 +31,35 @@ export function createQueryClient() {
   });
 }
 
-/** Serializes the most recently updated queries that fit in MAX_CACHE_LENGTH characters. */
-export function serializeBoundedCache(persistedClient) {
-  const newestFirst = [...persistedClient.clientState.queries].sort(
-    (a, b) => b.state.dataUpdatedAt - a.state.dataUpdatedAt,
-  );
+/** Crawls come first, so that browsing bars never evicts the night's plan. Then the newest. */
+function compareByPriority(a, b) {
+  const isCrawl = (query) => query.queryKey[0] === 'crawls';
+  return isCrawl(b) - isCrawl(a) || b.state.dataUpdatedAt - a.state.dataUpdatedAt;
+}
+
+// Every poll saves the cache, and most of its data is unchanged since the last time.
+const dataLengths = new WeakMap();
+
+function measureData(data) {
+  const length = dataLengths.get(data) ?? JSON.stringify(data).length;
+  if (data instanceof Object) dataLengths.set(data, length);
+  return length;
+}
+
+/** Serializes the queries that fit in MAX_CACHE_LENGTH characters. */
+function serializeBoundedCache(persistedClient) {
   const serialize = (queries) =>
     JSON.stringify({ ...persistedClient, clientState: { mutations: [], queries } });
 
   const keptQueries = [];
   let length = serialize([]).length;
-  for (const query of newestFirst) {
+  for (const query of [...persistedClient.clientState.queries].sort(compareByPriority)) {
     // A failed refetch is stored as its last good data. Its error holds the bearer token.
     const state = { ...query.state, status: 'success', error: null, fetchFailureReason: null };
-    const storedQuery = { ...query, state };
-    const queryLength = JSON.stringify(storedQuery).length + 1;
+    const queryWithoutData = { ...query, state: { ...state, data: null } };
+    const queryLength = JSON.stringify(queryWithoutData).length + measureData(state.data);
     if (length + queryLength <= MAX_CACHE_LENGTH) {
-      keptQueries.push(storedQuery);
+      keptQueries.push({ ...query, state });
       length += queryLength;
     }
   }

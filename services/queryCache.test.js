@@ -4,6 +4,7 @@ import {
   persistQueryClientSave,
 } from '@tanstack/react-query-persist-client';
 import { apiClient, setApiSession } from '../api/client';
+import { crawlKeys } from '../hooks/useCrawls';
 import { mockApi, networkError } from '../test/api';
 import { createMemoryStorage } from '../test/storage';
 import {
@@ -61,6 +62,14 @@ test('over the size bound, the oldest queries are left out', async () => {
   [1, 2, 3].forEach((updatedAt) => queryClient.setQueryData([updatedAt], largeData, { updatedAt }));
   const restoredQueries = (await restartAs('a')).getQueryCache().getAll();
   expect(restoredQueries.map((query) => query.queryKey)).toEqual([[3], [2]]);
+});
+
+test('an older crawl is kept ahead of newer bars', async () => {
+  const largeData = ['x'.repeat(MAX_CACHE_LENGTH * 0.6)];
+  queryClient.setQueryData(crawlKeys.detail('c1'), largeData, { updatedAt: 1 });
+  queryClient.setQueryData(['bars'], largeData, { updatedAt: 2 });
+  const restoredQueries = (await restartAs('a')).getQueryCache().getAll();
+  expect(restoredQueries.map((query) => query.queryKey)).toEqual([crawlKeys.detail('c1')]);
 });
 
 test('one oversized query does not push out the others', async () => {

@@ -3,7 +3,8 @@ import Camera from 'lucide-react-native/icons/camera';
 import Images from 'lucide-react-native/icons/images';
 import { useState } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
-import { useCrawl } from '../../hooks/useCrawls';
+import { isConnectionError } from '../../api/client';
+import { useActiveCrawls, useCrawl } from '../../hooks/useCrawls';
 import { useIsOnline } from '../../hooks/useIsOnline';
 import { useAlbum } from '../../hooks/usePhotos';
 import { radius, spacing } from '../../styles';
@@ -25,14 +26,21 @@ const COLUMN_COUNT = 3;
 const GAP = spacing.sm;
 const SKELETON_TILE_COUNT = 12;
 
-function canAddPhotos(crawl) {
-  return ['live', 'finished'].includes(crawl?.state) && crawl.myStatus !== 'invited';
+/** Offline, the crawl may be cached only as a list entry, or not at all: the server then decides. */
+function useAlbumCrawl(crawlId) {
+  const { data: detail, error } = useCrawl(crawlId);
+  const { data: activeCrawls } = useActiveCrawls();
+  const crawl = detail ?? activeCrawls?.find(({ id }) => id === crawlId);
+  const canAddPhotos = crawl
+    ? ['live', 'finished'].includes(crawl.state) && crawl.myStatus !== 'invited'
+    : isConnectionError(error);
+  return { title: crawl?.title, canAddPhotos };
 }
 
 export default function AlbumGrid({ crawlId }) {
   const navigation = useNavigation();
   const { query, photos, uploads, totalCount } = useAlbum(crawlId);
-  const { data: crawl } = useCrawl(crawlId);
+  const { title, canAddPhotos } = useAlbumCrawl(crawlId);
   const isOnline = useIsOnline();
   const [openSheet, setOpenSheet] = useState(null);
   const rowWidth = useWindowDimensions().width - 2 * spacing.gutter;
@@ -53,7 +61,7 @@ export default function AlbumGrid({ crawlId }) {
       padded={false}
       header={<Header title="Album" />}
       footer={
-        canAddPhotos(crawl) && (
+        canAddPhotos && (
           <Button label="Add photos" icon={Camera} onPress={() => setOpenSheet('add')} />
         )
       }
@@ -66,7 +74,7 @@ export default function AlbumGrid({ crawlId }) {
         columnWrapperStyle={styles.row}
         header={
           <>
-            <AlbumTitle title={crawl?.title} photoCount={totalCount + uploads.length} />
+            <AlbumTitle title={title} photoCount={totalCount + uploads.length} />
             {/* Offline, the list's own banner and the tiles already say it. */}
             {isOnline && <SyncBanner />}
           </>
@@ -76,7 +84,7 @@ export default function AlbumGrid({ crawlId }) {
           <EmptyState
             icon={Images}
             title="No photos yet"
-            message={canAddPhotos(crawl) ? 'Add the first one of the night.' : undefined}
+            message={canAddPhotos ? 'Add the first one of the night.' : undefined}
           />
         }
       />

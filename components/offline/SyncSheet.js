@@ -1,13 +1,14 @@
+import { Image } from 'expo-image';
 import Flag from 'lucide-react-native/icons/flag';
-import ImageIcon from 'lucide-react-native/icons/image';
 import MapPin from 'lucide-react-native/icons/map-pin';
 import RotateCw from 'lucide-react-native/icons/rotate-cw';
 import Star from 'lucide-react-native/icons/star';
 import { StyleSheet, View } from 'react-native';
+import { useServices } from '../../context/ServicesContext';
 import { useIsOnline } from '../../hooks/useIsOnline';
 import { useOfflineQueue } from '../../hooks/useOfflineQueue';
 import useToast from '../../hooks/useToast';
-import { colors, spacing } from '../../styles';
+import { colors, radius, sizes, spacing } from '../../styles';
 import { formatTime } from '../../utils/format';
 import Button from '../Button';
 import Card from '../Card';
@@ -15,7 +16,7 @@ import IconTile from '../IconTile';
 import Sheet from '../Sheet';
 import Text from '../Text';
 
-const KIND_ICONS = { checkIn: MapPin, golfScore: Flag, challenge: Star, photo: ImageIcon };
+const KIND_ICONS = { checkIn: MapPin, golfScore: Flag, challenge: Star };
 
 export default function SyncSheet({ visible, onClose }) {
   const { pendingItems, refusedItems, flush } = useOfflineQueue();
@@ -44,6 +45,7 @@ export default function SyncSheet({ visible, onClose }) {
 
 function ItemCard({ item, isOnline }) {
   const { retry, remove } = useOfflineQueue();
+  const { files } = useServices();
   const { showError } = useToast();
   const isPending = item.status === 'pending';
   const color = isPending ? colors.warning : colors.danger;
@@ -52,7 +54,11 @@ function ItemCard({ item, isOnline }) {
   return (
     <Card style={styles.card}>
       <View style={styles.row}>
-        <IconTile icon={KIND_ICONS[item.kind]} color={color} />
+        {item.kind === 'photo' ? (
+          <Image source={files.getUri(item.payload.fileName)} style={styles.thumbnail} />
+        ) : (
+          <IconTile icon={KIND_ICONS[item.kind]} color={color} />
+        )}
         <View style={styles.fill}>
           <Text variant="bodyStrong" numberOfLines={2}>
             {item.label}
@@ -89,5 +95,6 @@ function ItemCard({ item, isOnline }) {
 const styles = StyleSheet.create({
   card: { gap: spacing.md },
   row: { flexDirection: 'row', alignItems: 'center', gap: spacing.md },
+  thumbnail: { width: sizes.touchTarget, height: sizes.touchTarget, borderRadius: radius.tile },
   fill: { flex: 1 },
 });
