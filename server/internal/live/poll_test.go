@@ -1,13 +1,16 @@
 package live_test
 
 import (
+	"fmt"
 	"net/http"
 	"testing"
 	"time"
 
 	"github.com/google/uuid"
 	"github.com/stretchr/testify/assert"
+	"github.com/stretchr/testify/require"
 
+	"hopline/internal/geo"
 	"hopline/internal/openapi"
 	"hopline/internal/servertest"
 )
@@ -50,6 +53,28 @@ func TestPollOmitsTheStateUntilSomethingChanges(t *testing.T) {
 	crawl.SaveScore(mia, 0, 2).RequireSuccess()
 
 	assert.Equal(t, mia.ID, poll(crawl, alex, revision).State.Golf.Rows[0].UserID)
+}
+
+func TestUnchangedPollWithNineFriendsPositionsIsUnderOneKilobyteCompressed(t *testing.T) {
+	server := servertest.New(t)
+	var players []servertest.User
+	for index := range 10 {
+		players = append(players, server.SignIn(fmt.Sprintf("player%d", index)))
+	}
+	server.MakeFriends(players...)
+	crawl := server.StartCrawl(openapi.CrawlModePlain, players[0], players[1:]...)
+	for index, player := range players {
+		setSharing(player, true)
+		position := geo.Offset(crawl.Bars[0].Point(), float64(index*37), 300)
+		player.Put(crawl.GetPath("/position"), openapi.PositionInput{Lat: position.Lat, Lon: position.Lon}).RequireSuccess()
+	}
+	first := poll(crawl, players[0], "")
+	require.Len(t, first.Positions, 9)
+
+	response := players[0].WithHeader("Accept-Encoding", "gzip").Get(crawl.GetPath("/live?revision=" + first.Revision))
+
+	response.RequireSuccess()
+	assert.Less(t, len(response.Body), 1000)
 }
 
 func TestPollReportsTheEndOfAFreeze(t *testing.T) {

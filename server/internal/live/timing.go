@@ -7,16 +7,12 @@ import (
 	"github.com/google/uuid"
 
 	"hopline/internal/crawlview"
-	"hopline/internal/geo"
 	"hopline/internal/model"
 	"hopline/internal/openapi"
 	"hopline/internal/routing"
 	"hopline/internal/rules"
 	"hopline/internal/schedule"
 )
-
-// detourFactor estimates a walk on streets from its straight-line length.
-const detourFactor = 1.3
 
 // listRemainingStops returns the stops ahead, up to the first hidden one.
 func (v viewerState) listRemainingStops() []model.Stop {
@@ -103,8 +99,8 @@ func estimateLegs(order []model.Stop) []schedule.Stop {
 	stops := crawlview.ToScheduleStops(order)
 	stops[0].LegDurationS = 0
 	for position := 1; position < len(stops); position++ {
-		distanceM := geo.DistanceM(stops[position-1].Bar.Point(), stops[position].Bar.Point()) * detourFactor
-		stops[position].LegDurationS = routing.ComputeDurationS(int(distanceM))
+		distanceM := routing.EstimateDistanceM(stops[position-1].Bar.Point(), stops[position].Bar.Point())
+		stops[position].LegDurationS = routing.ComputeDurationS(distanceM)
 	}
 	return stops
 }
