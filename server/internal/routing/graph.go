@@ -1,6 +1,8 @@
 package routing
 
 import (
+	"cmp"
+	"slices"
 	"unsafe"
 
 	"hopline/internal/streettile"
@@ -52,6 +54,10 @@ func newGraph(key streettile.Key, lines []streettile.Line) *graph {
 		return g
 	}
 
+	// Junctions are numbered in line order, so this keeps those of one neighbourhood close in memory.
+	slices.SortStableFunc(lines, func(a, b streettile.Line) int {
+		return cmp.Compare(getCellIndex(origin, a.Vertices[0]), getCellIndex(origin, b.Vertices[0]))
+	})
 	junctionIndexes := g.addJunctions(lines)
 	for _, line := range lines {
 		g.addEdges(line, junctionIndexes)
@@ -61,7 +67,6 @@ func newGraph(key streettile.Key, lines []streettile.Line) *graph {
 	return g
 }
 
-// addJunctions numbers the junctions in line order, which keeps neighbours close in memory.
 func (g *graph) addJunctions(lines []streettile.Line) map[streettile.Coordinate]int32 {
 	useCounts := make(map[streettile.Coordinate]int32, 3*len(lines))
 	for _, line := range lines {
@@ -102,6 +107,8 @@ func (g *graph) addEdges(line streettile.Line, junctionIndexes map[streettile.Co
 	}
 }
 
+// addArcs leaves out dead ends, which no walk passes through. A walk that starts or ends
+// on one reaches its junction without an arc.
 func (g *graph) addArcs() {
 	degrees := make([]int32, len(g.junctions))
 	for _, edge := range g.edges {
@@ -119,7 +126,11 @@ func (g *graph) addArcs() {
 		g.arcs[g.junctions[from].endArc] = arc{toJunction: to, edge: int32(edgeIndex), lengthM: g.edges[edgeIndex].lengthM}
 		g.junctions[from].endArc++
 	}
+	isDeadEnd := func(index int32) bool { return degrees[index] == 1 && !g.junctions[index].coordinate.IsOnBorder() }
 	for index, edge := range g.edges {
+		if isDeadEnd(edge.startJunction) || isDeadEnd(edge.endJunction) {
+			continue
+		}
 		addArc(edge.startJunction, edge.endJunction, index)
 		addArc(edge.endJunction, edge.startJunction, index)
 	}

@@ -64,6 +64,14 @@ func iterateCells(origin, corner, opposite streettile.Coordinate) iter.Seq[int32
 }
 
 func getCellRange(offset, otherOffset int32) (first, last int32) {
-	clamp := func(value int32) int32 { return max(0, min(value/cellSize, cellsPerSide-1)) }
-	return clamp(min(offset, otherOffset)), clamp(max(offset, otherOffset))
+	return clampToCell(min(offset, otherOffset)), clampToCell(max(offset, otherOffset))
+}
+
+func getCellIndex(origin, coordinate streettile.Coordinate) int32 {
+	return clampToCell(coordinate.Lat-origin.Lat)*cellsPerSide + clampToCell(coordinate.Lon-origin.Lon)
+}
+
+// clampToCell returns the row or column nearest to an offset from the tile's origin.
+func clampToCell(offset int32) int32 {
+	return max(0, min(offset/cellSize, cellsPerSide-1))
 }
