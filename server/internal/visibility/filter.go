@@ -96,8 +96,3 @@ func (f Filter) PhotoCondition(table string) clause.Expr {
 func (f Filter) ScopeCheckIns(table string) func(*gorm.DB) *gorm.DB {
 	return func(db *gorm.DB) *gorm.DB { return db.Where(f.CheckInCondition(table)) }
 }
-
-// ScopePhotos returns PhotoCondition as a GORM scope.
-func (f Filter) ScopePhotos(table string) func(*gorm.DB) *gorm.DB {
-	return func(db *gorm.DB) *gorm.DB { return db.Where(f.PhotoCondition(table)) }
-}
