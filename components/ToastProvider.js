@@ -1,6 +1,7 @@
 import { createContext, useMemo, useRef, useState } from 'react';
 import { AccessibilityInfo, KeyboardAvoidingView, StyleSheet, View } from 'react-native';
 import { Snackbar } from 'react-native-paper';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { getErrorMessage } from '../api/client';
 import { colors, radius, shadows, sizes, spacing, typography } from '../styles';
 import { playWarningHaptic } from '../utils/haptics';
@@ -16,6 +17,7 @@ const BOTTOM_OFFSET = 80;
 
 export default function ToastProvider({ children }) {
   const [toast, setToast] = useState(null);
+  const [openSheetCount, setOpenSheetCount] = useState(0);
   const lastId = useRef(0);
 
   const toastApi = useMemo(() => {
@@ -31,7 +33,12 @@ export default function ToastProvider({ children }) {
     function showUndo(message, onUndo) {
       showToast(message, { tone: 'info', actionLabel: 'Undo', onAction: onUndo });
     }
-    return { showToast, showError, showUndo };
+    // Toasts move to the top edge until the returned function is called.
+    function registerSheet() {
+      setOpenSheetCount((count) => count + 1);
+      return () => setOpenSheetCount((count) => count - 1);
+    }
+    return { showToast, showError, showUndo, registerSheet };
   }, []);
 
   function hideToast(id) {
@@ -43,14 +50,22 @@ export default function ToastProvider({ children }) {
       {children}
       <KeyboardAvoidingView behavior="padding" style={styles.overlay}>
         <View style={styles.anchor}>
-          {toast && <Toast key={toast.id} {...toast} onDismiss={() => hideToast(toast.id)} />}
+          {toast && (
+            <Toast
+              key={toast.id}
+              {...toast}
+              isAtTop={openSheetCount > 0}
+              onDismiss={() => hideToast(toast.id)}
+            />
+          )}
         </View>
       </KeyboardAvoidingView>
     </ToastContext>
   );
 }
 
-function Toast({ message, tone, actionLabel, onAction, visible, onDismiss }) {
+function Toast({ message, tone, actionLabel, onAction, visible, isAtTop, onDismiss }) {
+  const insets = useSafeAreaInsets();
   const { icon: Icon, color } = TONES[tone];
   const action = actionLabel && {
     label: actionLabel,
@@ -68,6 +83,7 @@ function Toast({ message, tone, actionLabel, onAction, visible, onDismiss }) {
       // showToast has announced the message on both platforms.
       accessibilityLiveRegion="none"
       style={styles.toast}
+      wrapperStyle={isAtTop && { top: insets.top }}
       pointerEvents={action ? 'box-none' : 'none'}
     >
       <View style={styles.content}>

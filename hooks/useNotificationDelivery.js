@@ -1,3 +1,4 @@
+import { useBottomSheetModal } from '@gorhom/bottom-sheet';
 import { useQuery, useQueryClient } from '@tanstack/react-query';
 import { useEffect, useRef } from 'react';
 import { getNotificationKind } from '../constants/notificationKinds';
@@ -24,11 +25,20 @@ export function useNotificationDelivery() {
   const { user } = useAuth();
   const { permission } = useNotificationPermission();
   const openNotification = useOpenNotification();
+  const { dismissAll: dismissSheets } = useBottomSheetModal();
   const isEnabled = user.notificationsEnabled && permission === 'granted';
 
   useInboxPolling(isEnabled);
   useStartReminders(isEnabled);
-  useEffect(() => push.onMessage(({ data }) => openNotification(data)), [push, openNotification]);
+  useEffect(
+    () =>
+      push.onMessage(({ data }) => {
+        // An open sheet would cover the notification's screen.
+        dismissSheets();
+        openNotification(data);
+      }),
+    [push, dismissSheets, openNotification],
+  );
 }
 
 function useInboxPolling(isEnabled) {

@@ -131,11 +131,14 @@ module.exports = {
     await phone.capture('edit-profile-photo');
     await phone.tap('Back');
 
-    await phone.tap('Blocked users');
-    await phone.capture('blocked-users');
-    await phone.tap('Back');
     await phone.tap('Credits');
     await phone.capture('credits');
+    await phone.tap('Back');
+    await phone.tap('Blocked users');
+    await phone.capture('blocked-users');
+    await phone.tap(/^Unblock/);
+    await phone.waitForText('Nobody is blocked');
+    await phone.capture('blocked-users-undo');
     await phone.tap('Back');
     await phone.tap('Delete account');
     await phone.capture('delete-account');
