@@ -3,8 +3,8 @@ import Svg, { Circle, Path } from 'react-native-svg';
 import { colors, spacing } from '../styles';
 import Text from './Text';
 
-/** The Hopline mark, followed by the name unless `markOnly` is set. `size` is the mark's height. */
-export default function Logo({ size = 34, markOnly = false, style }) {
+/** The Hopline mark and name. `size` is the mark's height. */
+export default function Logo({ size = 34, style }) {
   return (
     <View accessible role="img" aria-label="Hopline" style={[styles.logo, style]}>
       <Svg width={size * 2} height={size} viewBox="0 0 64 32">
@@ -19,15 +19,13 @@ export default function Logo({ size = 34, markOnly = false, style }) {
         <Circle cx={32} cy={26} r={5.5} fill={colors.text} />
         <Circle cx={58} cy={26} r={5.5} fill={colors.points} />
       </Svg>
-      {!markOnly && (
-        <Text
-          variant="display"
-          allowFontScaling={false}
-          style={{ fontSize: size * 1.1, lineHeight: size * 1.4 }}
-        >
-          Hopline
-        </Text>
-      )}
+      <Text
+        variant="display"
+        allowFontScaling={false}
+        style={{ fontSize: size * 1.1, lineHeight: size * 1.4 }}
+      >
+        Hopline
+      </Text>
     </View>
   );
 }
