@@ -72,7 +72,8 @@ func (s *Service) Verify(ctx context.Context, token string) (Identity, error) {
 	}
 
 	identity := Identity{SessionID: sessionID}
-	err = s.DB.WithContext(ctx).Raw("SELECT user_id FROM sessions WHERE id = ?", sessionID).Row().Scan(&identity.UserID)
+	// This query runs on every request, so it skips GORM's statement building.
+	err = s.DB.ConnPool.QueryRowContext(ctx, "SELECT user_id FROM sessions WHERE id = $1", sessionID).Scan(&identity.UserID)
 	if errors.Is(err, sql.ErrNoRows) {
 		return Identity{}, ErrInvalid
 	}
