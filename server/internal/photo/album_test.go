@@ -66,6 +66,19 @@ func TestRivalPhotoFromAHiddenStopAppearsOnceTheTeamGetsThere(t *testing.T) {
 	require.Len(t, race.ListPhotos(owl), 1)
 }
 
+func TestRivalPhotoIsWithheldOnceTheyHaveSolvedAHiddenStop(t *testing.T) {
+	f := newFixture(t)
+	owl, fox := f.SignIn("owl"), f.SignIn("fox")
+	race := f.StartRace(f.SignIn("host"), []servertest.User{owl}, []servertest.User{fox})
+	race.VisitStops(fox, 0)
+	meetingPointPhoto := race.AddPhoto(fox)
+	fox.Post(race.GetPath("/guesses"), openapi.GuessInput{Name: race.Bars[1].Name}).RequireSuccess()
+
+	race.AddPhoto(fox)
+
+	require.Equal(t, []openapi.Photo{meetingPointPhoto}, race.ListPhotos(owl))
+}
+
 func TestPhotoURLExpiresWithinAnHour(t *testing.T) {
 	f := newFixture(t)
 	photo := f.crawl.AddPhoto(f.mia)

@@ -111,5 +111,21 @@ func (s *Service) newPhoto(ctx context.Context, userID, crawlID uuid.UUID, form 
 			photo.StopID, photo.BarID = &stop.ID, &stop.BarID
 		}
 	}
+	if stop := findKnownCurrentStop(crawl, participant); stop != nil {
+		photo.StopID = &stop.ID
+	}
 	return photo, nil
+}
+
+// findKnownCurrentStop returns the stop that a racer's team has solved but not checked in at, or
+// nil. The racer may be standing there, so rivals must not see the photo before they know that stop.
+func findKnownCurrentStop(crawl *model.Crawl, participant *model.Participant) *model.Stop {
+	if crawl.State != model.StateLive || crawl.Mode != model.ModeRace || !rules.IsRacing(participant) {
+		return nil
+	}
+	position := len(rules.GetOwnProgress(crawl, participant))
+	if position == len(crawl.Stops) || rules.FindHiddenCurrentStop(crawl, *participant.TeamID) != nil {
+		return nil
+	}
+	return &crawl.Stops[position]
 }

@@ -1,0 +1,2 @@
+// Package model holds the GORM structs of the database tables.
+package model
