@@ -28,12 +28,14 @@ const MAP_RADIUS_M = CHECK_IN_RADIUS_M * 1.2;
 export default function BarDetailScreen({ route }) {
   const { barId } = route.params;
   const insets = useSafeAreaInsets();
-  const { height } = useWindowDimensions();
+  const { height, fontScale } = useWindowDimensions();
   const { position } = usePosition();
   const query = useBar(barId);
   const listedBar = useListedBar(barId);
   const detail = query.data;
   const bar = detail?.bar ?? listedBar;
+  // The map does not scroll, so it gives way to large text.
+  const mapHeight = Math.round((height * MAP_HEIGHT_RATIO) / Math.max(1, fontScale));
 
   return (
     <Screen
@@ -43,7 +45,7 @@ export default function BarDetailScreen({ route }) {
       header={
         <View>
           <MapCanvas
-            style={{ height: insets.top + Math.round(height * MAP_HEIGHT_RATIO) }}
+            style={{ height: insets.top + mapHeight }}
             region={bar && getRegionAround(bar, MAP_RADIUS_M)}
             padding={{ top: insets.top }}
             interactive={false}

@@ -1,4 +1,4 @@
-import { act, screen, waitFor } from '@testing-library/react-native';
+import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 
 import { apiError, mockApi, networkError } from '../test/api';
 import {
@@ -52,6 +52,23 @@ test('a pin opens Bar Detail', async () => {
   layOutMap();
   await pressControl('Kaisla, Pub');
   await waitFor(() => expect(getRoute().params).toEqual({ barId: 'n-kaisla' }));
+});
+
+test('the map widens to show a bar at the edge of the radius', async () => {
+  await renderDiscover({ 'GET /bars': buildBarList([buildBar('Venn', 950)]) });
+  await screen.findByText('1 bar nearby');
+  layOutMap();
+  const { lat, latDelta } = screen.getByTestId('map-view').props.region;
+  expect(lat + latDelta / 2).toBeGreaterThan(buildBar('Venn', 950).lat);
+});
+
+test('the radius and Open now can be set in the filter sheet', async () => {
+  const { getLastQuery } = await renderDiscover();
+  await pressControl('Filters');
+  fireEvent.press((await screen.findAllByRole('radio')).at(-1));
+  await pressControl(/Open now/, 'switch');
+  await pressControl('Show 2 bars');
+  expect(getLastQuery().radius).toBe(5000);
 });
 
 test.each([

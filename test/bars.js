@@ -53,7 +53,7 @@ export const KALLIO = {
 };
 
 export async function typeSearch(text) {
-  fireEvent.changeText(await screen.findByPlaceholderText('Bar, neighbourhood or town'), text);
+  fireEvent.changeText(await screen.findByPlaceholderText('Bar, area or town'), text);
 }
 
 /** Gives the map a size, without which it draws nothing. */

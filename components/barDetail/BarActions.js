@@ -1,5 +1,6 @@
 import Plus from 'lucide-react-native/icons/plus';
 import { useState } from 'react';
+import { useWindowDimensions } from 'react-native';
 
 import { useCheckIn } from '../../hooks/useCheckIn';
 import Button from '../Button';
@@ -8,8 +9,12 @@ import CheckInButton from '../checkIn/CheckInButton';
 import CheckInHint from '../checkIn/CheckInHint';
 import AddToCrawlSheet from '../crawls/AddToCrawlSheet';
 
+// On a narrower screen the two buttons fit side by side only without this icon.
+const MIN_WIDTH_FOR_ICON = 360;
+
 /** The pinned actions of Bar Detail: Add to crawl and Check in. */
 export default function BarActions({ bar, lastCheckInAt }) {
+  const { width } = useWindowDimensions();
   const checkIn = useCheckIn({ bar, lastCheckInAt });
   const [isSheetVisible, setIsSheetVisible] = useState(false);
   return (
@@ -18,7 +23,7 @@ export default function BarActions({ bar, lastCheckInAt }) {
       <ButtonRow>
         <Button
           label="Add to crawl"
-          icon={Plus}
+          icon={width >= MIN_WIDTH_FOR_ICON ? Plus : undefined}
           variant="secondary"
           onPress={() => setIsSheetVisible(true)}
         />

@@ -52,7 +52,7 @@ export default function PlaceSearch({ center, autoFocus, onSelect, footer, child
       <TextField
         ref={inputRef}
         label="Search a bar or place"
-        placeholder="Bar, neighbourhood or town"
+        placeholder="Bar, area or town"
         hideLabel
         pill
         icon={Search}

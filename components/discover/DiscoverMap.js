@@ -4,7 +4,7 @@ import Zap from 'lucide-react-native/icons/zap';
 import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { spacing } from '../../styles';
+import { colors, radius, spacing } from '../../styles';
 import { getDistanceM, getRegionAround } from '../../utils/geo';
 import Button from '../Button';
 import IconButton from '../IconButton';
@@ -12,10 +12,19 @@ import BarClusters from '../map/BarClusters';
 import MapCanvas from '../map/MapCanvas';
 import UserDot from '../map/UserDot';
 
-// The camera frames the inner part of the radius, where most of the list's first rows are.
-const FRAMED_RADIUS_RATIO = 0.22;
+// The camera frames the smallest of these parts of the radius that holds FRAMED_BAR_COUNT bars.
+const FRAMED_RADIUS_RATIOS = [0.22, 0.5, 1];
+const FRAMED_BAR_COUNT = 5;
 // Panning this part of the radius away from the centre offers a new search.
 const PANNED_RADIUS_RATIO = 0.6;
+
+function getFramedRadiusM(bars, center, radiusM) {
+  const distancesM = bars.map((bar) => getDistanceM(center, bar));
+  const requiredCount = Math.min(FRAMED_BAR_COUNT, bars.length);
+  return FRAMED_RADIUS_RATIOS.map((ratio) => ratio * radiusM).find(
+    (framedM) => distancesM.filter((distanceM) => distanceM <= framedM).length >= requiredCount,
+  );
+}
 
 /**
  * The bars around `center`, with the buttons that float over them. `topInset` is the height of what
@@ -48,7 +57,7 @@ export default function DiscoverMap({
     <View style={style}>
       <MapCanvas
         style={StyleSheet.absoluteFill}
-        region={center && getRegionAround(center, radiusM * FRAMED_RADIUS_RATIO)}
+        region={center && getRegionAround(center, getFramedRadiusM(bars, center, radiusM))}
         padding={{ top: topInset }}
         cameraKey={cameraKey}
         onRegionChange={(region) => setView({ center, region })}
@@ -84,6 +93,13 @@ export default function DiscoverMap({
 // The buttons clear the map provider's logo and the credit link.
 const styles = StyleSheet.create({
   searchArea: { position: 'absolute', alignSelf: 'center' },
-  goNow: { position: 'absolute', left: spacing.gutter, bottom: 44 },
+  goNow: {
+    position: 'absolute',
+    left: spacing.gutter - 3,
+    bottom: 41,
+    borderWidth: 3,
+    borderColor: colors.mapLand,
+    borderRadius: radius.pill,
+  },
   locate: { position: 'absolute', right: spacing.gutter, bottom: 44 },
 });

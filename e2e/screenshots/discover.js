@@ -47,6 +47,7 @@ module.exports = {
     await phone.waitForText(/\d+ bars nearby/);
     await phone.capture('searched-place');
     await phone.tap('Search a bar or place');
+    await phone.page.locator('input:focus').waitFor();
     await phone.fill('Search a bar or place', 'kai');
     await phone.waitForText('Add a missing bar');
     await phone.capture('search-results');
