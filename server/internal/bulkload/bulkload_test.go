@@ -22,8 +22,8 @@ func beginTransaction(t *testing.T) pgx.Tx {
 
 func listIndexes(t *testing.T, tx pgx.Tx) []string {
 	var definitions []string
-	err := tx.QueryRow(t.Context(), "SELECT array_agg(indexdef ORDER BY indexdef) FROM pg_indexes WHERE tablename = 'places'").Scan(&definitions)
-	require.NoError(t, err)
+	row := tx.QueryRow(t.Context(), "SELECT array_agg(indexdef ORDER BY indexdef) FROM pg_indexes WHERE tablename = 'places'")
+	require.NoError(t, row.Scan(&definitions))
 	return definitions
 }
 

@@ -91,7 +91,10 @@ func copyTowns(ctx context.Context, tx pgx.Tx, towns []namedPlace) error {
 	columns := []string{"id", "kind", "name", "region", "country", "lat", "lon", "population", "time_zone", "fetched_at"}
 	err := copyRows(ctx, tx, "places", columns, len(towns), func(index int) []any {
 		town := towns[index]
-		return []any{town.ID, town.Kind, town.Name, town.Region, town.Country, town.Lat, town.Lon, town.Population, town.TimeZone, gazetteerSnapshotAt}
+		return []any{
+			town.ID, town.Kind, town.Name, town.Region, town.Country,
+			town.Lat, town.Lon, town.Population, town.TimeZone, gazetteerSnapshotAt,
+		}
 	})
 	if err != nil {
 		return err

@@ -13,6 +13,7 @@ import (
 const minBarsToDetectWrongFile = 5
 
 // upsertBarsSQL leaves a bar alone when its stored data is from a newer snapshot of any source.
+// A bar that the operator removed after a report stays hidden.
 const upsertBarsSQL = `
 	WITH written AS (
 		INSERT INTO bars (id, name, search_name, kind, lat, lon, opening_hours, address, street, map_tags, time_zone, fetched_at)
@@ -22,7 +23,8 @@ const upsertBarsSQL = `
 			name = excluded.name, search_name = excluded.search_name, kind = excluded.kind, lat = excluded.lat,
 			lon = excluded.lon, opening_hours = excluded.opening_hours, address = excluded.address,
 			street = excluded.street, map_tags = excluded.map_tags, time_zone = excluded.time_zone,
-			fetched_at = excluded.fetched_at, is_hidden = false
+			fetched_at = excluded.fetched_at,
+			is_hidden = bars.id IN (SELECT target_id FROM reports WHERE target_kind = 'bar' AND resolution = 'remove')
 		WHERE bars.fetched_at <= excluded.fetched_at
 		RETURNING id
 	)

@@ -69,6 +69,19 @@ func TestHiddenBarReturnsWithALaterSnapshot(t *testing.T) {
 	assert.Equal(t, []string{"n-1", "n-2"}, listVisibleBarIDs(t, db))
 }
 
+func TestBarRemovedAfterAReportStaysHidden(t *testing.T) {
+	db := servertest.NewDatabase(t)
+	newBarsFile("Bar", 1, 2).Import(t, db, "munich", 2020)
+	require.NoError(t, db.Exec(`
+		UPDATE bars SET is_hidden = true WHERE id = 'n-2';
+		INSERT INTO reports (id, target_kind, target_id, reason, details, created_at, resolution, resolved_at)
+		VALUES (gen_random_uuid(), 'bar', 'n-2', 'closed', '', now(), 'remove', now())`).Error)
+
+	newBarsFile("Bar", 1, 2).Import(t, db, "munich", 2021)
+
+	assert.Equal(t, []string{"n-1"}, listVisibleBarIDs(t, db))
+}
+
 func TestOtherSourcesAndEqualSnapshotsHideNothing(t *testing.T) {
 	db := servertest.NewDatabase(t)
 	newBarsFile("Bar", 1, 2).Import(t, db, "munich", 2020)

@@ -17,7 +17,8 @@ func readFields(data []byte, visit func(field) error) error {
 		}
 		data = data[tagSize:]
 
-		current, valueSize := field{number: number}, 0
+		current := field{number: number}
+		var valueSize int
 		switch wireType {
 		case protowire.VarintType:
 			current.varint, valueSize = protowire.ConsumeVarint(data)
