@@ -1,3 +1,4 @@
+const listeners = new Set();
 let offsetMs = 0;
 
 /** The current time on the server's clock in Unix milliseconds, by the last known offset. */
@@ -12,4 +13,10 @@ export function getClockOffset() {
 
 export function setClockOffset(nextOffsetMs) {
   offsetMs = nextOffsetMs;
+  listeners.forEach((listener) => listener(offsetMs));
+}
+
+export function subscribeToClockOffset(listener) {
+  listeners.add(listener);
+  return () => listeners.delete(listener);
 }

@@ -1,41 +1,47 @@
-import { focusManager, onlineManager } from '@tanstack/react-query';
+import { focusManager, onlineManager, useIsRestoring } from '@tanstack/react-query';
 import { PersistQueryClientProvider } from '@tanstack/react-query-persist-client';
-import { useEffect, useState } from 'react';
+import { useEffect, useMemo, useRef } from 'react';
 import { AppState } from 'react-native';
-import { createPersistOptions, createQueryClient } from '../services/queryCache';
+import { persistClockOffset } from '../services/clockOffsetStore';
+import { createUserCache } from '../services/queryCache';
 import { useAuth } from './AuthContext';
 import { useServices } from './ServicesContext';
 
 /** Gives each user a cache of their own, and tells it when the app is online and in front. */
 export function QueryProvider({ children }) {
-  const { connectivity } = useServices();
+  const services = useServices();
   const userId = useAuth().user?.id ?? 'anonymous';
+  const cache = useMemo(() => createUserCache(services.storage, userId), [services, userId]);
+  const previousCacheRef = useRef(cache);
+
+  // Not an effect's cleanup: Android also unmounts the app when the user merely leaves it.
+  useEffect(() => {
+    if (previousCacheRef.current !== cache) previousCacheRef.current.discard();
+    previousCacheRef.current = cache;
+  }, [cache]);
+
+  useEffect(() => persistClockOffset(services), [services]);
 
   useEffect(() => {
-    onlineManager.setEventListener(connectivity.subscribe);
+    onlineManager.setEventListener(services.connectivity.subscribe);
     const subscription = AppState.addEventListener('change', (state) =>
       focusManager.setFocused(state === 'active'),
     );
     return () => subscription.remove();
-  }, [connectivity]);
+  }, [services]);
 
   return (
-    <UserQueryProvider key={userId} userId={userId}>
-      {children}
-    </UserQueryProvider>
+    <PersistQueryClientProvider
+      key={userId}
+      client={cache.queryClient}
+      persistOptions={cache.persistOptions}
+    >
+      <RestoreGate>{children}</RestoreGate>
+    </PersistQueryClientProvider>
   );
 }
 
-function UserQueryProvider({ userId, children }) {
-  const { storage } = useServices();
-  const [queryClient] = useState(createQueryClient);
-  const [persistOptions] = useState(() => createPersistOptions(storage, userId));
-
-  useEffect(() => () => queryClient.clear(), [queryClient]);
-
-  return (
-    <PersistQueryClientProvider client={queryClient} persistOptions={persistOptions}>
-      {children}
-    </PersistQueryClientProvider>
-  );
+/** Holds the screens back until the stored cache is read, so that they start with its data. */
+function RestoreGate({ children }) {
+  return useIsRestoring() ? null : children;
 }

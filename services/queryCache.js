@@ -86,3 +86,22 @@ export function createPersistOptions(storage, userId) {
     },
   };
 }
+
+/** After `discard`, the cache is empty, and a write that was still throttled is dropped. */
+export function createUserCache(storage, userId) {
+  const queryClient = createQueryClient();
+  let isDiscarded = false;
+  const guardedStorage = {
+    getItem: (key) => storage.getItem(key),
+    setItem: (key, value) => (isDiscarded ? undefined : storage.setItem(key, value)),
+    removeItem: (key) => storage.removeItem(key),
+  };
+  return {
+    queryClient,
+    persistOptions: createPersistOptions(guardedStorage, userId),
+    discard() {
+      isDiscarded = true;
+      queryClient.clear();
+    },
+  };
+}
