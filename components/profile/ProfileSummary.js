@@ -7,6 +7,7 @@ import { colors, radius, spacing } from '../../styles';
 import { formatCount } from '../../utils/format';
 import Avatar from '../Avatar';
 import AvatarStack from '../AvatarStack';
+import Banner from '../Banner';
 import Card from '../Card';
 import CountBadge from '../CountBadge';
 import IconButton from '../IconButton';
@@ -46,6 +47,14 @@ export default function ProfileSummary({ user, stats }) {
         />
       </Card>
       {stats.isPending && <Skeleton height={68} borderRadius={radius.card} />}
+      {stats.isError && !stats.data && (
+        <Banner
+          tone="warning"
+          message="Couldn't load your totals."
+          actionLabel="Retry"
+          onAction={() => stats.refetch()}
+        />
+      )}
       {stats.data && (
         <StatRow
           stats={[

@@ -45,13 +45,13 @@ function scrollToText(phone, text) {
 /** Captures the Activity, Profile and Friends screens, whose requests the scene controls. */
 async function captureListScreens(phone, state) {
   await phone.tap('Activity');
-  if (state === 'error') await phone.waitForText("That didn't load");
+  if (state === 'error') await phone.getControl('Retry').waitFor();
   await phone.capture(`feed-${state}`);
   await phone.tap('Profile');
-  if (state === 'error') await phone.waitForText("That didn't load");
+  if (state === 'error') await phone.getControl('Retry').waitFor();
   await phone.capture(`profile-${state}`);
   await phone.navigate('Friends');
-  if (state === 'error') await phone.waitForText("That didn't load");
+  if (state === 'error') await phone.getControl('Retry').waitFor();
   await phone.capture(`friends-${state}`);
 }
 
