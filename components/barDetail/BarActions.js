@@ -9,8 +9,8 @@ import CheckInButton from '../checkIn/CheckInButton';
 import CheckInHint from '../checkIn/CheckInHint';
 import AddToCrawlSheet from '../crawls/AddToCrawlSheet';
 
-// On a narrower screen the two buttons fit side by side only without this icon.
-const MIN_WIDTH_FOR_ICON = 360;
+// On a narrower screen the two buttons fit side by side only with the short label.
+const MIN_WIDTH_FOR_LABEL = 360;
 
 /** The pinned actions of Bar Detail: Add to crawl and Check in. */
 export default function BarActions({ bar, lastCheckInAt }) {
@@ -22,8 +22,9 @@ export default function BarActions({ bar, lastCheckInAt }) {
       <CheckInHint checkIn={checkIn} />
       <ButtonRow>
         <Button
-          label="Add to crawl"
-          icon={width >= MIN_WIDTH_FOR_ICON ? Plus : undefined}
+          label={width >= MIN_WIDTH_FOR_LABEL ? 'Add to crawl' : 'Add'}
+          aria-label="Add to crawl"
+          icon={Plus}
           variant="secondary"
           onPress={() => setIsSheetVisible(true)}
         />

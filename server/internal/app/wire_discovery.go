@@ -6,7 +6,6 @@ import (
 	"hopline/internal/generator"
 	"hopline/internal/place"
 	"hopline/internal/route"
-	"hopline/internal/routing"
 	"hopline/internal/usersummary"
 )
 
@@ -14,7 +13,7 @@ func (a *App) wireDiscovery() {
 	a.API.Bars = &bar.Service{DB: a.DB, Clock: a.Clock, Users: usersummary.Builder{Signer: a.signer}}
 	a.API.Clues = &clue.Service{DB: a.DB, Clock: a.Clock}
 	a.API.Places = &place.Service{DB: a.DB, Clock: a.Clock}
-	a.API.Routes = &route.Service{DB: a.DB, Clock: a.Clock, Router: routing.NewRouter(a.DB)}
+	a.API.Routes = route.NewService(a.DB, a.Clock)
 }
 
 // wireGenerator runs after wireCrawls.

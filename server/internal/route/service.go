@@ -6,6 +6,7 @@ import (
 	"time"
 
 	"github.com/google/uuid"
+	"github.com/hashicorp/golang-lru/v2/expirable"
 	"gorm.io/gorm"
 
 	"hopline/internal/apperror"
@@ -19,11 +20,28 @@ import (
 	"hopline/internal/stoporder"
 )
 
+const (
+	barCacheSize = 20_000
+	// barCacheTTL is how long a route may use a bar's position and hours from before an import.
+	barCacheTTL = 30 * time.Second
+)
+
 // Service implements POST /routes.
 type Service struct {
-	DB     *gorm.DB
-	Clock  clock.Clock
 	Router *routing.Router
+
+	db    *gorm.DB
+	clock clock.Clock
+	// publicBars saves the query that costs a third of a route. Other bars need an access check each time.
+	publicBars *expirable.LRU[string, model.Bar]
+}
+
+// NewService returns a Service with a router over the streets in db.
+func NewService(db *gorm.DB, clock clock.Clock) *Service {
+	return &Service{
+		Router: routing.NewRouter(db), db: db, clock: clock,
+		publicBars: expirable.NewLRU[string, model.Bar](barCacheSize, nil, barCacheTTL),
+	}
 }
 
 // Compute returns the route through input.BarIds, reordered for the least walking if input.Shorten is set.
@@ -31,7 +49,7 @@ func (s *Service) Compute(ctx context.Context, viewerID uuid.UUID, input openapi
 	if input.Minutes != nil && len(*input.Minutes) != len(input.BarIds) {
 		return openapi.Route{}, apperror.Invalid("invalid_minutes", "Each stop needs its own number of minutes.")
 	}
-	bars, err := bar.LoadByIDs(s.DB.WithContext(ctx), viewerID, input.BarIds, s.Clock.Now())
+	bars, err := s.loadBars(ctx, viewerID, input.BarIds)
 	if err != nil {
 		return openapi.Route{}, err
 	}
@@ -65,6 +83,27 @@ func (s *Service) Compute(ctx context.Context, viewerID uuid.UUID, input openapi
 		route.Stops = new(computeSchedule(*input.StartAt, bars, *input.Minutes, walk.Legs))
 	}
 	return route, nil
+}
+
+// loadBars returns the bars in the order of barIDs, from the cache when it holds them all.
+func (s *Service) loadBars(ctx context.Context, viewerID uuid.UUID, barIDs []string) ([]model.Bar, error) {
+	bars := make([]model.Bar, 0, len(barIDs))
+	for _, barID := range barIDs {
+		if cached, ok := s.publicBars.Get(barID); ok {
+			bars = append(bars, cached)
+		}
+	}
+	if len(bars) == len(barIDs) {
+		return bars, nil
+	}
+
+	bars, err := bar.LoadByIDs(s.db.WithContext(ctx), viewerID, barIDs, s.clock.Now())
+	for _, loaded := range bars {
+		if loaded.IsPublic {
+			s.publicBars.Add(loaded.ID, loaded)
+		}
+	}
+	return bars, err
 }
 
 // ListPoints returns the position of each bar.

@@ -97,3 +97,22 @@ func TestRouteRefusesMinutesOfAnotherLength(t *testing.T) {
 
 	server.SignIn("alex").Post("/routes", input).RequireError(http.StatusBadRequest, "invalid_minutes")
 }
+
+func TestRouteOfAnUnconfirmedBarIsRefusedToOthersAfterItsCreatorUsedIt(t *testing.T) {
+	server := servertest.New(t)
+	added := servertest.Decode[openapi.Bar](server.SignIn("alex").Post("/bars", openapi.BarInput{Name: "Cellar", Kind: openapi.BarKindBar}))
+	input := openapi.RouteInput{BarIds: []string{added.ID}}
+	computeRoute(server, input)
+
+	server.SignIn("mia").Post("/routes", input).RequireError(http.StatusNotFound, "bar_not_found")
+}
+
+func TestRepeatedRouteKeepsTheRequestedOrder(t *testing.T) {
+	server := servertest.New(t)
+	barIDs := insertBars(server, 0, 100, 500)
+	forward := computeRoute(server, openapi.RouteInput{BarIds: barIDs})
+
+	backward := computeRoute(server, openapi.RouteInput{BarIds: []string{barIDs[2], barIDs[1], barIDs[0]}})
+
+	assert.Equal(t, forward.Legs[1].DistanceM, backward.Legs[0].DistanceM)
+}
