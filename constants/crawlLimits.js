@@ -9,3 +9,4 @@ export const TEAM_COUNT = { min: 2, max: 8 };
 export const STOP_MINUTES = { min: 10, max: 120, initial: 45 };
 export const STOP_PAR = { min: 1, max: 6, initial: 3 };
 export const EARLY_START_MS = 60 * 60 * 1000;
+export const MAX_LIVE_HOURS = 12;

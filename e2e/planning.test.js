@@ -62,6 +62,22 @@ testFlow('a swipe removes a stop and Undo puts it back in place', async (openApp
   await phone.waitForText('2 of 3');
 });
 
+testFlow('the map pans by touch and zooms by wheel', async (openApp) => {
+  const { phone } = await openDraft(openApp, BAR_NAMES);
+  const getMarkerBox = (name) => phone.page.getByRole('img', { name }).boundingBox();
+  const map = phone.page.getByTestId('map-canvas').last();
+  const [firstBefore, thirdBefore] = [await getMarkerBox('Stop 1'), await getMarkerBox('Stop 3')];
+
+  await dragByTouch(phone, map, { x: 100 });
+  assert.ok((await getMarkerBox('Stop 1')).x > firstBefore.x + 50);
+
+  await map.hover();
+  await phone.page.mouse.wheel(0, 300);
+  await phone.page.waitForTimeout(300);
+  const [first, third] = [await getMarkerBox('Stop 1'), await getMarkerBox('Stop 3')];
+  assert.ok(third.y - first.y < thirdBefore.y - firstBefore.y);
+});
+
 testFlow('Shorten reorders the stops for less walking', async (openApp) => {
   const zigzag = ['Kaisla', 'Ateljée Bar Hotel Torni', "Molly Malone's", 'Teerenpeli'];
   const { phone, crawl, fetchCrawl } = await openDraft(openApp, zigzag);

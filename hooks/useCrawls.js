@@ -11,6 +11,7 @@ import {
 } from '../api/crawls';
 import { useServices } from '../context/ServicesContext';
 import { addStop, toCrawlInput, toPlan } from '../utils/plan';
+import { useIdempotentRequest } from './useIdempotentRequest';
 import { usePagedQuery } from './usePagedQuery';
 
 export const crawlKeys = {
@@ -71,8 +72,11 @@ export function useCrawlRemoval(mutationFn) {
 
 /** Updates the crawl `crawlId` from its `version`, or creates a draft when there is no id. */
 export function useSaveCrawl() {
+  const sendRequest = useIdempotentRequest();
   return useCrawlMutation(({ crawlId, version, input }) =>
-    crawlId ? updateCrawl(crawlId, { ...input, version }) : createCrawl(input),
+    crawlId
+      ? updateCrawl(crawlId, { ...input, version })
+      : sendRequest(input, (idempotencyKey) => createCrawl(input, idempotencyKey)),
   );
 }
 

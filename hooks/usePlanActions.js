@@ -66,7 +66,7 @@ export function usePlanActions({ plan, editPlan }, route) {
       onError: showError,
       onSuccess(drafts) {
         editPlan((current) => applyClueDrafts(current, drafts, { replaceClues }));
-        showUndo('Clues drafted. Tap a stop to edit.', () => editPlan(restoreTexts));
+        showUndo('Clues drafted', () => editPlan(restoreTexts));
       },
     });
   }

@@ -1,6 +1,6 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 
-import { listStopNames, renderEditor } from '../test/editor';
+import { listStopNames, renderEditor, typeTitle } from '../test/editor';
 import { BARS, buildCrawl, pressControl, TEAMS } from '../test/planning';
 
 const RACE = { mode: 'race', teams: TEAMS };
@@ -63,7 +63,7 @@ describe('a surprise race', () => {
   it('is saved without its stops, which keeps them', async () => {
     const { saveDraft } = await renderEditor(SURPRISE);
 
-    fireEvent.changeText(screen.getByLabelText('Title'), 'Who knows');
+    typeTitle('Who knows');
 
     expect(await saveDraft()).not.toHaveProperty('stops');
   });

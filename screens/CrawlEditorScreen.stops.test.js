@@ -1,5 +1,4 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
-import Sortable from 'react-native-sortables';
 
 import { mockApi, networkError } from '../test/api';
 import { listStopNames, renderEditor } from '../test/editor';
@@ -27,7 +26,7 @@ it('acceptance 12: dragging stop 3 to position 1 updates the order and the dista
   await renderEditor();
   await screen.findByText('400 m');
 
-  const grid = screen.UNSAFE_getByType(Sortable.Grid);
+  const grid = screen.UNSAFE_getByProps({ customHandle: true });
   act(() => grid.props.onDragEnd({ indexToKey: ['n-3', 'n-1', 'n-2'] }));
 
   expect(await screen.findByText('600 m')).toBeOnTheScreen();
@@ -39,6 +38,7 @@ it('reorders with buttons', async () => {
 
   await pressControl(/^Stop 3/);
   await pressControl('Move earlier');
+  await pressControl('Done');
 
   await screen.findByText('600 m');
   expect(listStopNames()).toEqual(['Kaisla', 'Ateljée', 'Teerenpeli']);
@@ -115,6 +115,13 @@ it('words an estimated walk as approximate', async () => {
   await renderEditor({ bars: BARS.slice(0, 2) }, routes);
 
   expect(await screen.findByText('about 8 min · 600 m')).toBeOnTheScreen();
+});
+
+it('warns when the plan is longer than the 12 hours of a live crawl', async () => {
+  const bars = Array.from({ length: 17 }, (_, index) => ({ ...BARS[0], id: `w-${index}` }));
+  await renderEditor({ bars });
+
+  expect(await screen.findByText(/^A crawl ends by itself after 12 hours/)).toBeOnTheScreen();
 });
 
 it('retries a route that could not be loaded', async () => {

@@ -1,12 +1,10 @@
 import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 
 import { apiError, mockApi, networkError } from '../test/api';
-import { listStopNames, renderEditor } from '../test/editor';
+import { listStopNames, renderEditor, typeTitle } from '../test/editor';
 import { BARS, buildCrawl, pressControl, replyWithRoute } from '../test/planning';
 import { renderScreen } from '../test/render';
 import CrawlEditorScreen from './CrawlEditorScreen';
-
-const typeTitle = (title) => fireEvent.changeText(screen.getByLabelText('Title'), title);
 
 it('acceptance 4: Publish is blocked at 1 stop and works after adding a second', async () => {
   const routes = { 'POST /crawls/:id/publish': buildCrawl({ state: 'upcoming' }) };
@@ -47,6 +45,20 @@ it('creates a draft from a bar once, and updates it from then on', async () => {
   });
 });
 
+it('repeats the idempotency key when a new draft is saved again after a lost reply', async () => {
+  const api = mockApi({ 'POST /crawls': networkError(), 'GET /crawls/:id': buildCrawl() });
+  await renderScreen(CrawlEditorScreen);
+  await pressControl('Save draft');
+  await screen.findByText(/^Needs a connection/);
+
+  mockApi({ 'POST /crawls': buildCrawl() });
+  await pressControl('Save draft');
+
+  await screen.findByText('Draft saved');
+  const keys = api.getRequests('POST /crawls').map(({ headers }) => headers['Idempotency-Key']);
+  expect(keys).toEqual([expect.any(String), keys[0]]);
+});
+
 it('saves the chosen start time', async () => {
   const { saveDraft } = await renderEditor();
 
@@ -73,7 +85,7 @@ it('keeps the edits when saving fails', async () => {
   await pressControl('Save draft');
 
   await screen.findByText(/^Needs a connection/);
-  expect(screen.getByLabelText('Title')).toHaveDisplayValue('Renamed');
+  expect(screen.getByText('Renamed')).toBeOnTheScreen();
 });
 
 it('returns after saving a published crawl, without a prompt', async () => {
@@ -112,7 +124,7 @@ describe('leaving', () => {
 
     await pressControl('Back');
     await pressControl('Keep editing');
-    expect(screen.getByLabelText('Title')).toHaveDisplayValue('Renamed');
+    expect(screen.getByText('Renamed')).toBeOnTheScreen();
 
     await pressControl('Back');
     await pressControl('Discard changes');
@@ -141,7 +153,7 @@ describe('a stale edit', () => {
 
     await pressControl('Load the latest plan');
 
-    await screen.findByDisplayValue('Theirs');
+    await screen.findByText('Theirs');
     expect(listStopNames()).toEqual(['Ateljée', 'Bier-Bier']);
   });
 

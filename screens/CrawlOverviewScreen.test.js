@@ -77,7 +77,7 @@ describe('Start', () => {
     await renderOverview({ startAt: getTimeInHours(1.1) });
 
     expect(getStartButton()).toBeDisabled();
-    expect(screen.getByText(/^Start unlocks/)).toBeOnTheScreen();
+    expect(screen.getByText('You can start from an hour before.')).toBeOnTheScreen();
   });
 
   it('needs a connection', async () => {

@@ -38,6 +38,7 @@ function JoinForm({ linkedCode, navigation }) {
   const previewQuery = useJoinPreview(isComplete ? joinCode : undefined);
   const joining = useJoinCrawl();
   const { data: preview, error } = previewQuery;
+  const isLinkValid = Boolean(preview) && joinCode === normalizeJoinCode(linkedCode);
   const canRetry = Boolean(error) && isTransientError(error);
 
   function changeCode(text) {
@@ -83,18 +84,20 @@ function JoinForm({ linkedCode, navigation }) {
         )
       }
     >
-      <TextField
-        label="Join code"
-        icon={Hash}
-        placeholder={`${JOIN_CODE_LENGTH} letters and numbers`}
-        hint={preview ? undefined : 'You can paste the whole invitation link too.'}
-        error={canRetry ? undefined : error?.message}
-        value={joinCode}
-        onChangeText={changeCode}
-        autoCapitalize="characters"
-        autoComplete="off"
-        autoCorrect={false}
-      />
+      {!isLinkValid && (
+        <TextField
+          label="Join code"
+          icon={Hash}
+          placeholder={`${JOIN_CODE_LENGTH} letters and numbers`}
+          hint={preview ? undefined : 'You can paste the whole invitation link too.'}
+          error={canRetry ? undefined : error?.message}
+          value={joinCode}
+          onChangeText={changeCode}
+          autoCapitalize="characters"
+          autoComplete="off"
+          autoCorrect={false}
+        />
+      )}
       {canRetry && (
         <Banner
           tone="warning"

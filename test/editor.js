@@ -1,4 +1,4 @@
-import { screen, waitFor } from '@testing-library/react-native';
+import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { ScrollView } from 'react-native';
 
 import CrawlEditorScreen from '../screens/CrawlEditorScreen';
@@ -20,7 +20,7 @@ export async function renderEditor(fields, routes) {
     ...routes,
   });
   const rendered = await renderScreen(CrawlEditorScreen, { params: { crawlId: crawl.id } });
-  await screen.findByLabelText('Title');
+  await screen.findByRole('button', { name: /^Rename/ });
 
   /** Saves the draft and resolves to the request's body. */
   async function saveDraft() {
@@ -30,6 +30,12 @@ export async function renderEditor(fields, routes) {
     return api.getRequests('PUT /crawls/:id')[0].body;
   }
   return { ...rendered, api, crawl, saveDraft };
+}
+
+export function typeTitle(title) {
+  fireEvent.press(screen.getByRole('button', { name: /^Rename/ }));
+  fireEvent.changeText(screen.getByLabelText('Title'), title);
+  fireEvent(screen.getByLabelText('Title'), 'blur');
 }
 
 export const listStopNames = () =>

@@ -1,6 +1,7 @@
 import Supercluster from 'supercluster';
 
-import { getBounds, getRegionContaining } from './geo';
+// The extension lets Node load this module in scripts/benchClusters.mjs.
+import { getBounds, getRegionContaining } from './geo.js';
 
 const TILE_SIZE = 256;
 const CLUSTER_OPTIONS = { extent: TILE_SIZE, radius: 40, maxZoom: 18 };

@@ -11,7 +11,7 @@ import Tag from '../Tag';
 import Text from '../Text';
 import Touchable from '../Touchable';
 
-const MAP_PADDING = { top: 24, bottom: 28, left: 72, right: 72 };
+const MAP_PADDING = { top: 22, bottom: 36, left: 72, right: 72 };
 
 function describeProgress({ crawl, groupStopId, nextStopId }) {
   const stop = crawl.stops.find(({ id }) => id === (groupStopId ?? nextStopId));
@@ -71,7 +71,7 @@ export default function LiveCrawlCard({ crawl, onPress }) {
 }
 
 const styles = StyleSheet.create({
-  map: { height: 160 },
+  map: { height: 168 },
   badge: {
     position: 'absolute',
     top: spacing.md,

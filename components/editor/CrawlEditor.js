@@ -1,9 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
-import { StyleSheet, View } from 'react-native';
 import { useAnimatedRef } from 'react-native-reanimated';
 
-import { getErrorMessage } from '../../api/client';
 import { usePublishCrawl } from '../../hooks/useCrawls';
 import { useDiscardPrompt } from '../../hooks/useDiscardPrompt';
 import { useRegenerateCrawl } from '../../hooks/useGenerator';
@@ -12,10 +10,8 @@ import { usePlanEditor } from '../../hooks/usePlanEditor';
 import { usePlanRoute } from '../../hooks/usePlanRoute';
 import { usePlanSubmission } from '../../hooks/usePlanSubmission';
 import useToast from '../../hooks/useToast';
-import { spacing } from '../../styles';
 import { playSuccessHaptic } from '../../utils/haptics';
 import { hasHiddenStops } from '../../utils/plan';
-import Banner from '../Banner';
 import ConfirmSheet from '../ConfirmSheet';
 import CrawlMenu from '../crawls/CrawlMenu';
 import Itinerary from '../crawls/Itinerary';
@@ -23,12 +19,13 @@ import RouteArtwork from '../crawls/RouteArtwork';
 import TimeZoneNote from '../crawls/TimeZoneNote';
 import InviteSheet from '../members/InviteSheet';
 import TeamAssignmentSheet from '../members/TeamAssignmentSheet';
-import Screen from '../Screen';
 import EditorFooter from './EditorFooter';
 import EditorHeader from './EditorHeader';
+import EditorLayout from './EditorLayout';
 import EditorMap from './EditorMap';
 import PlanOptions from './PlanOptions';
 import PlanStops from './PlanStops';
+import RouteWarnings from './RouteWarnings';
 import StaleEditSheet from './StaleEditSheet';
 import TeamsSheet from './TeamsSheet';
 
@@ -42,7 +39,7 @@ export default function CrawlEditor({ crawlQuery, firstBar }) {
 
   const editor = usePlanEditor(crawl, firstBar);
   const { plan, editPlan, isDirty } = editor;
-  const { route, ...routeStatus } = usePlanRoute(plan);
+  const { route, error: routeError, refetch: refetchRoute } = usePlanRoute(plan);
   const actions = usePlanActions(editor, route);
   const submission = usePlanSubmission(editor, crawlQuery);
   const { submitPlan, pendingAction } = submission;
@@ -88,9 +85,20 @@ export default function CrawlEditor({ crawlQuery, firstBar }) {
   }
 
   return (
-    <Screen
+    <EditorLayout
       scrollRef={scrollRef}
-      padded={false}
+      renderMap={(isPinned) =>
+        plan.stops.length > 0 &&
+        !isRouteHidden && (
+          <EditorMap
+            stops={plan.stops}
+            route={route}
+            interactive={isPinned}
+            isShortening={actions.isShortening}
+            onShorten={actions.shortenRoute}
+          />
+        )
+      }
       header={
         <EditorHeader
           title={plan.title}
@@ -111,54 +119,43 @@ export default function CrawlEditor({ crawlQuery, firstBar }) {
         />
       }
     >
-      {plan.stops.length > 0 && !isRouteHidden && (
-        <EditorMap
-          stops={plan.stops}
-          route={route}
-          isShortening={actions.isShortening}
-          onShorten={actions.shortenRoute}
+      {plan.stops.length === 0 && (
+        <RouteArtwork
+          title="Where do we start?"
+          message="Add a few bars and we'll draw the walk between them."
         />
       )}
-      <View style={styles.content}>
-        {plan.stops.length === 0 && (
-          <RouteArtwork
-            title="Where do we start?"
-            message="Add a few bars and we'll draw the walk between them."
-          />
-        )}
-        {isRouteHidden && (
-          <RouteArtwork
-            isHidden
-            title="The route is a secret"
-            message="The bars and clues are hidden from you too, so you can race fairly."
-          />
-        )}
-        <PlanOptions
-          plan={plan}
-          editPlan={editPlan}
-          onEditTeams={() => setOpenSheet('teams')}
-          isDraftingClues={actions.isDraftingClues}
-          onDraftClues={actions.draftClues}
-          isRegenerating={pendingAction === 'regenerate'}
-          onRegenerate={
-            canRegenerate && (isDirty ? () => setOpenSheet('regenerate') : handleRegenerate)
-          }
+      {isRouteHidden && (
+        <RouteArtwork
+          isHidden
+          title="The route is a secret"
+          message="The bars and clues are hidden from you too, so you can race fairly."
         />
-        {routeStatus.error && (
-          <Banner
-            tone="warning"
-            message={`No route yet. ${getErrorMessage(routeStatus.error)}`}
-            actionLabel="Retry"
-            onAction={() => routeStatus.refetch()}
-          />
-        )}
-        {isRouteHidden ? (
-          <Itinerary crawl={crawl} />
-        ) : (
-          <PlanStops {...{ plan, route, editPlan, actions, scrollRef }} />
-        )}
-        <TimeZoneNote crawl={plan} />
-      </View>
+      )}
+      <PlanOptions
+        plan={plan}
+        editPlan={editPlan}
+        onEditTeams={() => setOpenSheet('teams')}
+        isDraftingClues={actions.isDraftingClues}
+        onDraftClues={actions.draftClues}
+        isRegenerating={pendingAction === 'regenerate'}
+        onRegenerate={
+          canRegenerate && (isDirty ? () => setOpenSheet('regenerate') : handleRegenerate)
+        }
+      />
+      <RouteWarnings stops={plan.stops} route={route} error={routeError} onRetry={refetchRoute} />
+      {isRouteHidden ? (
+        <Itinerary crawl={crawl} />
+      ) : (
+        <PlanStops
+          plan={plan}
+          route={route}
+          editPlan={editPlan}
+          actions={actions}
+          scrollRef={scrollRef}
+        />
+      )}
+      <TimeZoneNote crawl={plan} />
 
       <TeamsSheet
         visible={openSheet === 'teams'}
@@ -206,10 +203,6 @@ export default function CrawlEditor({ crawlQuery, firstBar }) {
         onConfirm={discardPrompt.confirmLeave}
         onClose={discardPrompt.cancelLeave}
       />
-    </Screen>
+    </EditorLayout>
   );
 }
-
-const styles = StyleSheet.create({
-  content: { gap: spacing.md, paddingHorizontal: spacing.gutter, paddingTop: spacing.md },
-});

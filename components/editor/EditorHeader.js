@@ -1,31 +1,76 @@
+import Check from 'lucide-react-native/icons/check';
 import Ellipsis from 'lucide-react-native/icons/ellipsis';
+import Pencil from 'lucide-react-native/icons/pencil';
 import UserPlus from 'lucide-react-native/icons/user-plus';
-import { StyleSheet, TextInput, View } from 'react-native';
+import { useState } from 'react';
+import { StyleSheet, View } from 'react-native';
 
 import { TITLE_MAX_LENGTH } from '../../constants/crawlLimits';
-import { colors, fonts, sizes, spacing } from '../../styles';
+import { colors, sizes, spacing } from '../../styles';
 import BackButton from '../BackButton';
 import IconButton from '../IconButton';
+import Text from '../Text';
+import TextField from '../TextField';
+import Touchable from '../Touchable';
+
+const ONE_LINE_TITLE_LENGTH = 17;
 
 /** The header, whose title is edited in place. `onOpenMenu` is absent until the first save. */
 export default function EditorHeader({ title, onChangeTitle, isInviting, onInvite, onOpenMenu }) {
+  const [isRenaming, setIsRenaming] = useState(false);
+  const isBlank = !title.trim();
+
+  if (isRenaming) {
+    const finishRenaming = () => setIsRenaming(false);
+    return (
+      <View style={styles.header}>
+        <TextField
+          label="Title"
+          hideLabel
+          placeholder="Name your crawl"
+          value={title}
+          onChangeText={onChangeTitle}
+          onBlur={finishRenaming}
+          maxLength={TITLE_MAX_LENGTH}
+          returnKeyType="done"
+          autoFocus
+          selectTextOnFocus
+          right={
+            <IconButton
+              icon={Check}
+              label="Done renaming"
+              variant="primary"
+              onPress={finishRenaming}
+            />
+          }
+          style={styles.field}
+        />
+      </View>
+    );
+  }
+
   return (
     <View style={styles.header}>
       <BackButton />
-      <TextInput
-        aria-label="Title"
-        value={title}
-        onChangeText={onChangeTitle}
-        placeholder="Name your crawl"
-        placeholderTextColor={colors.textMuted}
-        selectionColor={colors.textAccent}
-        keyboardAppearance="dark"
-        returnKeyType="done"
-        selectTextOnFocus
-        maxLength={TITLE_MAX_LENGTH}
-        maxFontSizeMultiplier={1.4}
-        style={[styles.title, !title.trim() && styles.invalid]}
-      />
+      <Touchable
+        aria-label={`Rename ${title}`}
+        onPress={() => setIsRenaming(true)}
+        style={styles.title}
+      >
+        <Text
+          variant={title.length > ONE_LINE_TITLE_LENGTH ? 'smallStrong' : 'subheading'}
+          color={isBlank ? colors.danger : colors.text}
+          align="left"
+          numberOfLines={2}
+          maxFontSizeMultiplier={1.4}
+          style={styles.titleText}
+        >
+          {isBlank ? 'Name your crawl' : title}
+        </Text>
+        <View>
+          <Pencil size={14} color={colors.textMuted} />
+        </View>
+      </Touchable>
       <IconButton icon={UserPlus} label="Invite friends" loading={isInviting} onPress={onInvite} />
       {onOpenMenu && <IconButton icon={Ellipsis} label="More options" onPress={onOpenMenu} />}
     </View>
@@ -34,25 +79,20 @@ export default function EditorHeader({ title, onChangeTitle, isInviting, onInvit
 
 const styles = StyleSheet.create({
   header: {
+    minHeight: sizes.control + spacing.sm,
     flexDirection: 'row',
     alignItems: 'center',
     gap: spacing.sm,
     paddingHorizontal: spacing.gutter,
-    paddingVertical: spacing.sm,
   },
+  field: { flex: 1 },
   title: {
     flex: 1,
-    minWidth: 0,
     minHeight: sizes.touchTarget,
-    marginHorizontal: spacing.xs,
-    padding: 0,
-    borderBottomWidth: 1,
-    borderBottomColor: colors.borderStrong,
-    color: colors.text,
-    fontFamily: fonts.bold,
-    fontSize: 18,
-    outlineWidth: 0,
-    outlineStyle: 'solid',
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: 6,
+    marginLeft: spacing.xs,
   },
-  invalid: { borderBottomColor: colors.danger },
+  titleText: { flexShrink: 1 },
 });

@@ -3,16 +3,16 @@ import Footprints from 'lucide-react-native/icons/footprints';
 import WandSparkles from 'lucide-react-native/icons/wand-sparkles';
 import { StyleSheet, View } from 'react-native';
 
-import { spacing } from '../../styles';
+import { colors, spacing } from '../../styles';
 import { formatDistance, formatDuration } from '../../utils/format';
 import { getTotalDurationS } from '../../utils/plan';
 import Chip from '../Chip';
 import RouteMap from '../map/RouteMap';
 
-const MAP_PADDING = { top: 72, bottom: 28 };
+const MAP_PADDING = { top: 66, bottom: 34 };
 const MIN_STOPS_TO_SHORTEN = 3;
 
-export default function EditorMap({ stops, route, isShortening, onShorten }) {
+export default function EditorMap({ stops, route, interactive, isShortening, onShorten }) {
   const prefix = route?.isEstimate ? '~' : '';
   return (
     <View>
@@ -20,7 +20,7 @@ export default function EditorMap({ stops, route, isShortening, onShorten }) {
         stops={stops}
         route={route}
         padding={MAP_PADDING}
-        interactive={false}
+        interactive={interactive}
         style={styles.map}
       />
       {route && stops.length > 1 && (
@@ -42,8 +42,9 @@ export default function EditorMap({ stops, route, isShortening, onShorten }) {
 }
 
 const styles = StyleSheet.create({
-  map: { height: 236 },
+  map: { height: 236, borderBottomWidth: 1, borderBottomColor: colors.border },
   overlay: {
+    pointerEvents: 'box-none',
     position: 'absolute',
     top: spacing.xs,
     left: spacing.gutter,

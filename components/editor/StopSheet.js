@@ -55,7 +55,7 @@ function StopForm({ stop, index, stopCount, mode, onChange, onMove, onSwap, onDe
         <Banner tone="warning" message={`${formatStopSlot(stop)}. Move it or swap it.`} />
       )}
       <RowGroup>
-        <SettingRow label="Time here">
+        <SettingRow label="Stay">
           <Stepper
             label="minutes"
             value={stop.minutes}
@@ -112,7 +112,7 @@ function StopForm({ stop, index, stopCount, mode, onChange, onMove, onSwap, onDe
       )}
       <TextField
         label="Challenge (optional, +15 points)"
-        placeholder="Take a group photo at the door"
+        placeholder="Take a group photo"
         value={texts.challengeText}
         onChangeText={(challengeText) => changeTexts({ challengeText })}
         maxLength={CHALLENGE_MAX_LENGTH}

@@ -9,7 +9,7 @@ import { MapContext } from './MapContext';
 import MapCredit from './MapCredit';
 
 const MIN_FIT_RADIUS_M = 120;
-const DEFAULT_PADDING = { top: 32, right: 32, bottom: 32, left: 32 };
+const DEFAULT_PADDING = { top: 32, right: 32, bottom: 36, left: 32 };
 
 /**
  * A map that shows `region`, or else all of `fitPoints`, inside `padding`. The camera moves when

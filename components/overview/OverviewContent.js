@@ -1,4 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
+import MapPin from 'lucide-react-native/icons/map-pin';
 import Users from 'lucide-react-native/icons/users';
 import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
@@ -10,6 +11,7 @@ import { getTotalDurationS, hasHiddenStops } from '../../utils/plan';
 import Banner from '../Banner';
 import Button from '../Button';
 import Card from '../Card';
+import Chip from '../Chip';
 import Itinerary from '../crawls/Itinerary';
 import RouteArtwork from '../crawls/RouteArtwork';
 import TimeZoneNote from '../crawls/TimeZoneNote';
@@ -107,7 +109,7 @@ export default function OverviewContent({ crawl }) {
 }
 
 function RoutePreview({ crawl }) {
-  if (!crawl.stops.some((stop) => stop.bar)) {
+  if (!crawl.stops[0]?.bar) {
     return crawl.stops.length === 0 ? null : (
       <RouteArtwork isHidden title="The route is a secret" message="Clues lead the way." />
     );
@@ -120,6 +122,13 @@ function RoutePreview({ crawl }) {
         interactive={false}
         style={styles.map}
       />
+      {hasHiddenStops(crawl) && (
+        <Chip
+          icon={MapPin}
+          label={`Meet at ${crawl.stops[0].bar.name}`}
+          style={styles.meetingPoint}
+        />
+      )}
     </Card>
   );
 }
@@ -128,5 +137,6 @@ const styles = StyleSheet.create({
   heading: { gap: spacing.sm },
   tags: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', gap: spacing.sm },
   map: { height: 200 },
+  meetingPoint: { position: 'absolute', top: spacing.sm, left: spacing.md, maxWidth: '90%' },
   stats: { flexDirection: 'row', gap: spacing.sm },
 });

@@ -10,7 +10,6 @@ import { useAcceptInvitation, useDeclineInvitation } from '../../hooks/useMember
 import { useServerTime } from '../../hooks/useServerTime';
 import useToast from '../../hooks/useToast';
 import { getCrawlRoute } from '../../navigation/crawlRoute';
-import { formatDateTime } from '../../utils/format';
 import { playSuccessHaptic } from '../../utils/haptics';
 import Button from '../Button';
 import ButtonRow from '../ButtonRow';
@@ -72,7 +71,7 @@ function getStartProblem({ startAt, mode, participants }, now, isOnline) {
   const earliestStart = new Date(startAt) - EARLY_START_MS;
   const racers = participants.filter(({ status, teamId }) => status === 'joined' && teamId);
   if (!isOnline) return 'Needs a connection';
-  if (now < earliestStart) return `Start unlocks: ${formatDateTime(earliestStart, now)}`;
+  if (now < earliestStart) return 'You can start from an hour before.';
   if (mode === 'race' && new Set(racers.map(({ teamId }) => teamId)).size < TEAM_COUNT.min) {
     return 'A race needs players on two teams.';
   }
@@ -108,13 +107,15 @@ function MemberActions({ crawl, onInvite }) {
   const calendarExport = useExportCalendar();
   return (
     <ButtonRow>
-      {crawl.joinCode && <Button label="Invite" variant="secondary" onPress={onInvite} />}
       <Button
-        label="Add to calendar"
+        label="Calendar"
+        aria-label="Add to calendar"
+        variant="secondary"
         icon={CalendarPlus}
         loading={calendarExport.isPending}
         onPress={() => calendarExport.mutate(crawl.id, { onError: showError })}
       />
+      {crawl.joinCode && <Button label="Invite" icon={UserPlus} onPress={onInvite} />}
     </ButtonRow>
   );
 }

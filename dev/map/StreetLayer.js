@@ -6,13 +6,16 @@ import { getVisibleRegion } from '../../utils/mapProjection';
 import { listStreetTiles, PATH_SCALE } from './streetTiles';
 import { getPointsPerMetre, ViewportContext } from './viewport';
 
-// The data holds only streets. A wide stroke under them makes the land, and the dark casing cuts
-// it into blocks.
+// The data holds only streets. Wide strokes under them make the land, fading out at its edge, and
+// the dark casing of the roads cuts it into blocks.
+const ALL_PATHS = ['minorPath', 'majorPath'];
 const STROKES = [
-  { paths: ['minorPath', 'majorPath'], color: colors.mapBuilding, widthM: 110, minWidth: 4 },
-  { paths: ['minorPath', 'majorPath'], color: colors.mapLand, widthM: 13, minWidth: 0 },
-  { paths: ['minorPath'], color: colors.mapStreet, widthM: 2.2, minWidth: 0.6 },
-  { paths: ['majorPath'], color: colors.mapMainStreet, widthM: 6.5, minWidth: 1.4 },
+  { paths: ['majorPath'], color: colors.mapBuilding, widthM: 700, minWidth: 16, opacity: 0.25 },
+  { paths: ['majorPath'], color: colors.mapBuilding, widthM: 350, minWidth: 8, opacity: 0.35 },
+  { paths: ALL_PATHS, color: colors.mapBuilding, widthM: 110, minWidth: 4, opacity: 1 },
+  { paths: ['majorPath'], color: colors.mapLand, widthM: 20, minWidth: 0, opacity: 1 },
+  { paths: ['minorPath'], color: colors.mapStreet, widthM: 1.6, minWidth: 0.7, opacity: 0.7 },
+  { paths: ['majorPath'], color: colors.mapMainStreet, widthM: 7, minWidth: 1.6, opacity: 1 },
 ];
 
 function useStreetTiles(region, loadStreetTile) {
@@ -48,9 +51,10 @@ export default function StreetLayer({ loadStreetTile }) {
 
   return (
     <Svg width={size.width} height={size.height}>
-      {STROKES.map(({ paths, color, widthM, minWidth }) => (
+      {STROKES.map(({ paths, color, widthM, minWidth, opacity }) => (
         <G
-          key={color}
+          key={widthM}
+          opacity={opacity}
           fill="none"
           stroke={color}
           strokeWidth={Math.max(minWidth, widthM * pointsPerMetre) / pathZoom}

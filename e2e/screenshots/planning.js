@@ -1,7 +1,13 @@
 const { checkIn, createCrawl, createFriendship, createUser, HELSINKI } = require('../support/api');
-const { findBars, openRoute } = require('../support/planning');
+const { findBars, openRoute, renameCrawl } = require('../support/planning');
 
-const BAR_NAMES = ['Kaisla', 'Teerenpeli', 'Ateljée Bar Hotel Torni', 'Bier-Bier', "Molly Malone's"];
+const BAR_NAMES = [
+  'Kaisla',
+  'Teerenpeli',
+  'Ateljée Bar Hotel Torni',
+  'Bier-Bier',
+  'Gaselli Public House',
+];
 const LONG_TITLE = 'The great midwinter expedition through every cellar in town!';
 const TEAMS = [
   { name: 'Owls', color: 'teal' },
@@ -22,7 +28,7 @@ async function createNight(user, input) {
 }
 
 async function scrollToEnd(phone) {
-  await phone.page.mouse.move(8, 300);
+  await phone.page.mouse.move(8, 420);
   await phone.page.mouse.wheel(0, 5000);
 }
 
@@ -106,6 +112,8 @@ module.exports = {
     const alex = await createUser();
     const phone = await openRoute(openApp, alex, 'CrawlEditor');
     await phone.capture('editor-empty');
+    await phone.tap(/^Rename/);
+    await phone.capture('editor-rename');
 
     const input = { state: 'draft', title: LONG_TITLE, stopCount: 18, startAt: getEvening(5, 22) };
     const crawl = await createNight(alex, input);
@@ -116,7 +124,7 @@ module.exports = {
     await scrollToEnd(phone);
     await phone.capture('editor-closed');
 
-    await phone.fill('Title', 'My version');
+    await renameCrawl(phone, 'My version');
     const { version, mode } = crawl;
     await alex.api.put(`/crawls/${crawl.id}`, { version, mode, title: 'Other version' });
     await phone.tap('Save draft');

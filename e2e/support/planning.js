@@ -17,6 +17,12 @@ async function openRoute(openApp, user, name, params) {
   return phone;
 }
 
+async function renameCrawl(phone, title) {
+  await phone.tap(/^Rename/);
+  await phone.fill('Title', title);
+  await phone.page.keyboard.press('Enter');
+}
+
 /** Adds the bar `name` in the Crawl Editor by searching for it. */
 async function addStop(phone, name) {
   await phone.tap('Add stop');
@@ -49,4 +55,4 @@ async function dragByTouch(phone, locator, offset) {
   await sendTouch('touchEnd', 1);
 }
 
-module.exports = { addStop, dragByTouch, findBars, getTimeInHours, openRoute };
+module.exports = { addStop, dragByTouch, findBars, getTimeInHours, openRoute, renameCrawl };
