@@ -41,7 +41,7 @@ export default function CrawlCard({ crawl, onPress }) {
   return (
     <Card aria-label={label.filter(Boolean).join(', ')} onPress={onPress} style={styles.card}>
       <View style={styles.text}>
-        <Text variant="bodyStrong" numberOfLines={2} align="left">
+        <Text variant="bodyStrong" numberOfLines={2}>
           {crawl.title}
         </Text>
         <Text variant="small" muted>

@@ -57,7 +57,7 @@ export default function LiveCrawlCard({ crawl, onPress }) {
         style={styles.footer}
       >
         <View style={styles.text}>
-          <Text variant="bodyStrong" numberOfLines={2} align="left">
+          <Text variant="bodyStrong" numberOfLines={2}>
             {crawl.title}
           </Text>
           <Text variant="small" muted numberOfLines={2}>

@@ -12,7 +12,7 @@ export default function StopSummary({ stop, number, showPar, children }) {
     <View style={styles.row}>
       <StopBadge number={number} isHidden={!stop.bar} />
       <View style={styles.text}>
-        <Text variant="bodyStrong" muted={!stop.bar} numberOfLines={2} align="left">
+        <Text variant="bodyStrong" muted={!stop.bar} numberOfLines={2}>
           {stop.bar?.name ?? `Mystery stop ${number}`}
         </Text>
         <Text variant="small" color={stop.isClosedOnArrival ? colors.warning : colors.textMuted}>

@@ -60,7 +60,7 @@ export default function EditorHeader({ title, onChangeTitle, isInviting, onInvit
         <Text
           variant={title.length > ONE_LINE_TITLE_LENGTH ? 'smallStrong' : 'subheading'}
           color={isBlank ? colors.danger : colors.text}
-          align="left"
+
           numberOfLines={2}
           maxFontSizeMultiplier={1.4}
           style={styles.titleText}

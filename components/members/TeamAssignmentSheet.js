@@ -63,7 +63,7 @@ function PlayerRow({ crawl, participant }) {
     <View style={styles.row}>
       <Avatar user={user} size={40} />
       <View style={styles.details}>
-        <Text variant="bodyStrong" numberOfLines={1} align="left">
+        <Text variant="bodyStrong" numberOfLines={1}>
           {user.displayName}
         </Text>
         {note && (

@@ -41,7 +41,7 @@ export default function OverviewContent({ crawl }) {
   return (
     <>
       <View style={styles.heading}>
-        <Text role="heading" variant="title" align="left">
+        <Text role="heading" variant="title">
           {crawl.title}
         </Text>
         <View style={styles.tags}>
