@@ -26,28 +26,41 @@ function measureSizeMb({ bundle, assets }) {
   return sizes.reduce((total, size) => total + size) / 1e6;
 }
 
-function checkExport() {
-  runExpoExport(['--platform', 'ios', '--platform', 'android', '--source-maps'], {
+/** Exports with `args`, and returns the bundle and assets of each platform. */
+function exportApp(args) {
+  runExpoExport(args, {
     APP_ENV: 'production',
     EXPO_PUBLIC_API_URL: process.env.EXPO_PUBLIC_API_URL ?? 'https://hopline.example',
   });
-  const { ios, android } = readJson('metadata.json').fileMetadata;
+  return readJson('metadata.json').fileMetadata;
+}
 
+function checkSources() {
+  const { ios, android } = exportApp([
+    '--platform',
+    'ios',
+    '--platform',
+    'android',
+    '--source-maps',
+  ]);
   const developmentSources = [ios, android].flatMap(listDevelopmentSources);
   if (developmentSources.length > 0) {
     throw new Error(`The export holds development code: ${developmentSources.join(', ')}.`);
   }
+}
 
-  const iosSizeMb = measureSizeMb(ios);
-  console.log(`iOS bytecode and assets: ${iosSizeMb.toFixed(2)} MB`);
-  console.log(`Android bytecode and assets: ${measureSizeMb(android).toFixed(2)} MB`);
-  if (iosSizeMb > MAX_IOS_SIZE_MB) {
+/** Exports again, because source maps take the debug information out of the bytecode. */
+function checkSize() {
+  const sizeMb = measureSizeMb(exportApp(['--platform', 'ios']).ios);
+  console.log(`iOS bytecode and assets: ${sizeMb.toFixed(2)} MB`);
+  if (sizeMb > MAX_IOS_SIZE_MB) {
     throw new Error(`The iOS export is over its limit of ${MAX_IOS_SIZE_MB} MB.`);
   }
 }
 
 try {
-  checkExport();
+  checkSources();
+  checkSize();
 } catch (error) {
   console.error(error.message);
   process.exitCode = 1;
