@@ -4,12 +4,21 @@ import Supercluster from 'supercluster';
 import { getBounds, getRegionContaining } from './geo.js';
 
 const TILE_SIZE = 256;
-const CLUSTER_OPTIONS = { extent: TILE_SIZE, radius: 40, maxZoom: 18 };
+const CLUSTER_RADIUS = 50;
+const MAX_CLUSTER_ZOOM = 18;
 const OVERSCAN_FACTOR = 1.5;
 const MIN_EXPANSION_RADIUS_M = 20;
 
-export function createClusterIndex(bars) {
-  return new Supercluster(CLUSTER_OPTIONS).load(
+/** Returns the nearest whole zoom level of a map `width` points wide that shows `region`. */
+export function getZoom(region, width) {
+  return Math.max(0, Math.round(Math.log2((360 / region.lonDelta) * (width / TILE_SIZE))));
+}
+
+/** Clusters `bars` for `zoom` alone. Building every level at once takes longer than a frame. */
+export function createClusterIndex(bars, zoom) {
+  const level = Math.min(zoom, MAX_CLUSTER_ZOOM);
+  const options = { extent: TILE_SIZE, radius: CLUSTER_RADIUS, minZoom: level, maxZoom: level };
+  return new Supercluster(options).load(
     bars.map((bar) => ({
       type: 'Feature',
       properties: { bar },
@@ -18,15 +27,14 @@ export function createClusterIndex(bars) {
   );
 }
 
-/** Returns the single `bars` and the `clusters` in and just around `region`, `width` points wide. */
-export function queryClusters(index, region, width) {
-  const zoom = Math.log2((360 / region.lonDelta) * (width / TILE_SIZE));
+/** Returns the single `bars` and the `clusters` in and just around `region`. */
+export function queryClusters(index, region, zoom) {
   const { minLon, minLat, maxLon, maxLat } = getBounds({
     ...region,
     latDelta: region.latDelta * OVERSCAN_FACTOR,
     lonDelta: region.lonDelta * OVERSCAN_FACTOR,
   });
-  const features = index.getClusters([minLon, minLat, maxLon, maxLat], Math.round(zoom));
+  const features = index.getClusters([minLon, minLat, maxLon, maxLat], zoom);
   return {
     bars: features
       .filter(({ properties }) => !properties.cluster)

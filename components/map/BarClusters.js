@@ -1,6 +1,11 @@
 import { memo, useCallback, useContext, useMemo } from 'react';
 
-import { createClusterIndex, getExpansionRegion, queryClusters } from '../../utils/barClusters';
+import {
+  createClusterIndex,
+  getExpansionRegion,
+  getZoom,
+  queryClusters,
+} from '../../utils/barClusters';
 import BarPin from './BarPin';
 import ClusterMarker from './ClusterMarker';
 import { MapContext } from './MapContext';
@@ -8,8 +13,9 @@ import { MapContext } from './MapContext';
 /** Draws `bars` as pins, merging those that would overlap into a count that zooms in on a tap. */
 function BarClusters({ bars, selectedBarId, onPressBar }) {
   const { visibleRegion, size, focusRegion } = useContext(MapContext);
-  const index = useMemo(() => createClusterIndex(bars), [bars]);
-  const visible = queryClusters(index, visibleRegion, size.width);
+  const zoom = getZoom(visibleRegion, size.width);
+  const index = useMemo(() => createClusterIndex(bars, zoom), [bars, zoom]);
+  const visible = queryClusters(index, visibleRegion, zoom);
   const selectedBar = bars.find((bar) => bar.id === selectedBarId);
 
   const expandCluster = useCallback(
