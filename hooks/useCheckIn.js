@@ -1,6 +1,5 @@
 import { useMutation } from '@tanstack/react-query';
 
-import { getErrorMessage } from '../api/client';
 import { getServerTime } from '../api/serverClock';
 import { CHECK_IN_COOLDOWN_MS } from '../constants/checkIn';
 import { useServices } from '../context/ServicesContext';
@@ -47,8 +46,8 @@ export function useCheckIn({ bar: nextBar, catchUpBar, crawlId, lastCheckInAt, f
     return isCoolingDown ? 'cooldown' : 'ready';
   }
 
-  const errorMessage = mutation.error ? getErrorMessage(mutation.error) : mutation.data?.message;
-  const isLastAttemptHere = mutation.variables?.bar?.id === bar?.id;
+  const hasBadPosition =
+    mutation.data?.status === 'badPosition' && mutation.variables.bar?.id === bar?.id;
   return {
     status: getStatus(),
     bar,
@@ -56,7 +55,7 @@ export function useCheckIn({ bar: nextBar, catchUpBar, crawlId, lastCheckInAt, f
     permission,
     frozenUntil,
     cooldownEndsAt,
-    refusalMessage: isLastAttemptHere ? errorMessage : undefined,
+    positionMessage: hasBadPosition ? mutation.data.message : undefined,
     submit: () => mutation.mutate({ bar }),
   };
 }
@@ -65,7 +64,7 @@ function useCheckInMutation(crawlId) {
   const { location } = useServices();
   const { permission, requestPermission } = useLocationPermission();
   const { submit } = useOfflineQueue();
-  const { showToast } = useToast();
+  const { showToast, showError } = useToast();
 
   async function checkIn({ bar }) {
     // The tap decides the finishing order, and sampling can take 15 s.
@@ -76,7 +75,7 @@ function useCheckInMutation(crawlId) {
 
     const position = await samplePosition(location);
     const message = getSampleRefusal(position, bar);
-    if (message) return { status: 'refused', message };
+    if (message) return { status: 'badPosition', message };
 
     return submit({
       kind: 'checkIn',
@@ -85,8 +84,10 @@ function useCheckInMutation(crawlId) {
     });
   }
 
-  function reportOutcome({ status, reply }) {
-    if (status === 'refused') playWarningHaptic();
+  function reportOutcome({ status, reply, message }) {
+    if (status === 'refused' || status === 'badPosition') playWarningHaptic();
+    // A toast, because the pending item can unmount the button before the server answers.
+    if (status === 'refused') showToast(message, { tone: 'danger' });
     if (status === 'queued' || status === 'sent') playSuccessHaptic();
     if (status === 'queued') {
       showToast("Check-in saved. It will send when you're back online.", { tone: 'info' });
@@ -97,5 +98,5 @@ function useCheckInMutation(crawlId) {
     }
   }
 
-  return useMutation({ mutationFn: checkIn, onSuccess: reportOutcome, networkMode: 'always' });
+  return useMutation({ mutationFn: checkIn, onSuccess: reportOutcome, onError: showError });
 }

@@ -15,8 +15,6 @@ export function useLocationPermission() {
   const { data: permission, refetch } = useQuery({
     queryKey: PERMISSION_KEY,
     queryFn: location.getPermission,
-    networkMode: 'always',
-    staleTime: 0,
     meta: { persist: false },
   });
 

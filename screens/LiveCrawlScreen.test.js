@@ -4,10 +4,11 @@ import { act, screen, waitFor } from '@testing-library/react-native';
 import { POLL_INTERVAL_MS } from '../hooks/useLiveCrawl';
 import { SHARE_INTERVAL_MS } from '../hooks/usePositionSharing';
 import { apiError, mockApi, networkError } from '../test/api';
+import { layOutMap } from '../test/bars';
 import { fakeMap } from '../test/fakeMap';
 import { ALEX, BARS, CRAWL_ID, createLiveState, getTimeFromNow, MIA } from '../test/playFixtures';
 import { renderScreen } from '../test/render';
-import { layOutMap, press, renderLiveCrawl } from '../test/renderLiveCrawl';
+import { press, renderLiveCrawl } from '../test/renderLiveCrawl';
 import * as liveSchedule from '../utils/liveSchedule';
 import LiveCrawlScreen from './LiveCrawlScreen';
 
@@ -59,6 +60,18 @@ describe('plain mode', () => {
 
     expect(await screen.findByText('Check-in pending')).toBeOnTheScreen();
     expect(screen.getByText('Next: Teerenpeli')).toBeOnTheScreen();
+  });
+
+  test('a refusal at the final stop is shown and gives the button back', async () => {
+    await renderLiveCrawl(createLiveState({ reachedCount: 2 }), {
+      location: { position: BARS[2] },
+      routes: { 'POST /check-ins': apiError(409, 'too_far', 'You are too far away.') },
+    });
+
+    await press('Check in');
+
+    expect(await screen.findByText('You are too far away.')).toBeOnTheScreen();
+    expect(await screen.findByRole('button', { name: 'Check in' })).toBeEnabled();
   });
 
   test('a challenge is locked until the check-in, and is pending without signal', async () => {
@@ -138,7 +151,7 @@ describe('polling', () => {
       positions: [{ userId: MIA.id, lat: 60.17, lon: 24.94, updatedAt: getTimeFromNow(-2) }],
       services: { map: { ...fakeMap, Marker } },
     });
-    await layOutMap();
+    layOutMap();
     await advanceTime(1000);
     const getRenderCounts = () => [Marker.mock.calls.length, formatVisit.mock.calls.length];
     const initialCounts = getRenderCounts();
@@ -186,7 +199,7 @@ describe('positions', () => {
       positions: [{ userId: MIA.id, lat: 60.17, lon: 24.94, updatedAt: getTimeFromNow(-3) }],
     });
 
-    await layOutMap();
+    layOutMap();
 
     expect(screen.getByLabelText('Mia, 3 min ago')).toBeOnTheScreen();
   });

@@ -1,21 +1,16 @@
 import { focusManager } from '@tanstack/react-query';
-import { act, fireEvent, screen } from '@testing-library/react-native';
+import { act, screen } from '@testing-library/react-native';
 
 import LiveCrawlScreen from '../screens/LiveCrawlScreen';
 import { mockApi } from './api';
+import { pressControl } from './planning';
 import { CRAWL_ID } from './playFixtures';
-import { renderScreen } from './render';
+import { flushPromises, renderScreen } from './render';
 
-export async function press(name, role = 'button') {
-  fireEvent.press(await screen.findByRole(role, { name }));
-  await act(async () => {});
-}
-
-export async function layOutMap() {
-  fireEvent(screen.getByTestId('map-canvas'), 'layout', {
-    nativeEvent: { layout: { width: 390, height: 300 } },
-  });
-  await act(async () => {});
+/** Presses a control and lets its request finish. */
+export async function press(name, role) {
+  await pressControl(name, role);
+  await flushPromises();
 }
 
 /**

@@ -8,7 +8,7 @@ import Text from '../Text';
 
 /** Explains the state of a CheckInButton. `namesBar` is for a screen that shows several bars. */
 export default function CheckInHint({ checkIn, namesBar = false }) {
-  const { status, permission, position, bar, refusalMessage } = checkIn;
+  const { status, permission, position, bar, positionMessage } = checkIn;
 
   if (status === 'frozen') return null;
   if (status === 'blocked' || permission === 'undetermined') return <LocationNotice />;
@@ -20,11 +20,11 @@ export default function CheckInHint({ checkIn, namesBar = false }) {
       : formatOutOfRange(position, bar);
     return <Hint>{message}</Hint>;
   }
-  if (refusalMessage) {
+  if (positionMessage) {
     return (
       <Banner
         tone="danger"
-        message={refusalMessage}
+        message={positionMessage}
         actionLabel="Retry"
         onAction={checkIn.submit}
       />

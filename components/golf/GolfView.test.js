@@ -119,6 +119,16 @@ describe('the organiser', () => {
     expect(api.getRequests(SCORE_ROUTE)[0].body).toMatchObject({ userId: MIA.id, sips: 4 });
   });
 
+  test('Fill in starts at the missing hole even when nobody has checked in', async () => {
+    await renderLiveCrawl(createGolfState({ rows, crawl: { myRole: 'organiser' } }));
+    await press('Crawl menu');
+    await press('End crawl');
+
+    await press('Fill in scores for Mia');
+
+    expect(screen.getByText('Hole 3 of 3 · Par 4')).toBeOnTheScreen();
+  });
+
   test('End crawl lists the missing scores and lets them be filled in', async () => {
     await renderLiveCrawl(state, WITHOUT_SIGNAL);
     await press('End crawl');

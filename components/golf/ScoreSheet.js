@@ -5,11 +5,11 @@ import ButtonRow from '../ButtonRow';
 import Sheet from '../Sheet';
 import HoleCard from './HoleCard';
 
-/** The organiser enters or corrects the scores of `playerId`, from their first missing hole. */
-export default function ScoreSheet({ live, playerId, onClose }) {
+/** The organiser sets the scores of `playerId`. `fillsGaps` steps through the missing holes. */
+export default function ScoreSheet({ live, playerId, fillsGaps = false, onClose }) {
   const { stops, golf, usersById, userId } = live;
   const row = golf.rows.find((candidate) => candidate.userId === playerId);
-  const missingStops = stops.filter((stop) => stop.isReached && !findHoleScore(row, stop));
+  const missingStops = fillsGaps ? stops.filter((stop) => !findHoleScore(row, stop)) : [];
   const hole = useGolfHole(live, playerId, missingStops[0]);
   if (!row) return null;
 

@@ -105,7 +105,7 @@ function PlayerCell({ row, stops, user, isOwn, ...viewProps }) {
       <Text
         variant="small"
         numberOfLines={1}
-        align="left"
+
         maxFontSizeMultiplier={1.3}
         style={styles.name}
       >

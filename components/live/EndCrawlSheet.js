@@ -11,7 +11,9 @@ export default function EndCrawlSheet({ live, onClose }) {
   const [playerId, setPlayerId] = useState(null);
 
   if (playerId) {
-    return <ScoreSheet live={live} playerId={playerId} onClose={() => setPlayerId(null)} />;
+    return (
+      <ScoreSheet fillsGaps live={live} playerId={playerId} onClose={() => setPlayerId(null)} />
+    );
   }
   return (
     <ConfirmSheet

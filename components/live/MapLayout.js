@@ -1,12 +1,12 @@
 import { useNavigation } from '@react-navigation/native';
 import Maximize2 from 'lucide-react-native/icons/maximize-2';
-import { useEffect } from 'react';
+import { useEffect, useRef, useState } from 'react';
 import { Keyboard, StyleSheet, useWindowDimensions, View } from 'react-native';
 import Animated, {
   interpolate,
-  useAnimatedRef,
+  useAnimatedScrollHandler,
   useAnimatedStyle,
-  useScrollOffset,
+  useSharedValue,
 } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
@@ -19,13 +19,15 @@ import Screen from '../Screen';
 import ElapsedTime from './ElapsedTime';
 import LiveHeaderActions from './LiveHeaderActions';
 import LiveMap from './LiveMap';
-import { TRACK_HEIGHT } from './StopTrack';
 
 const MAP_HEIGHT_RATIO = 0.36;
 const HEADER_HEIGHT = sizes.touchTarget + 2 * spacing.sm;
 
-/** The frame of plain and race mode: a map that scrolls away under a floating header. */
-export default function MapLayout({ live, footer, onOpenSheet, children }) {
+/**
+ * The frame of plain and race mode: a map that scrolls away under a floating header.
+ * `inputBottom` is the y among `children` that must stay above the keyboard.
+ */
+export default function MapLayout({ live, inputBottom, footer, onOpenSheet, children }) {
   const { crawl, myTeam, winnerTeam } = live;
   const navigation = useNavigation();
   const insets = useSafeAreaInsets();
@@ -33,26 +35,32 @@ export default function MapLayout({ live, footer, onOpenSheet, children }) {
   const headerBottom = insets.top + HEADER_HEIGHT;
   const panelOffset = mapHeight - headerBottom;
 
-  const scrollRef = useAnimatedRef();
-  const scrollOffset = useScrollOffset(scrollRef);
+  const scrollRef = useRef(null);
+  const scrollOffset = useSharedValue(0);
+  const handleScroll = useAnimatedScrollHandler((event) => scrollOffset.set(event.contentOffset.y));
   const backdropStyle = useAnimatedStyle(() => ({
     opacity: interpolate(scrollOffset.get(), [0, panelOffset], [0, 1], 'clamp'),
   }));
 
-  // The clue and its field need the room that the keyboard leaves.
+  const [viewportHeight, setViewportHeight] = useState(0);
   useEffect(() => {
-    const subscription = Keyboard.addListener('keyboardDidShow', () =>
-      scrollRef.current.scrollTo({ y: panelOffset + TRACK_HEIGHT }),
-    );
+    if (!inputBottom) return undefined;
+    const revealInput = () =>
+      scrollRef.current.scrollTo({ y: mapHeight + inputBottom + spacing.sm - viewportHeight });
+    // The viewport shrinks before keyboardDidShow on iOS, and after it on Android.
+    if (Keyboard.isVisible()) revealInput();
+    const subscription = Keyboard.addListener('keyboardDidShow', revealInput);
     return () => subscription.remove();
-  }, [scrollRef, panelOffset]);
+  }, [mapHeight, inputBottom, viewportHeight]);
 
   return (
     <Screen underStatusBar scroll={false} padded={false} footer={footer}>
       <Animated.ScrollView
         ref={scrollRef}
+        onScroll={handleScroll}
         keyboardShouldPersistTaps="handled"
         showsVerticalScrollIndicator={false}
+        onLayout={({ nativeEvent }) => setViewportHeight(nativeEvent.layout.height)}
       >
         <View>
           <LiveMap

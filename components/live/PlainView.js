@@ -24,7 +24,7 @@ export default function PlainView({ live, onOpenSheet }) {
       <StopTrack stops={stops} nextStop={nextStop} />
       <ConnectionBanner crawlId={crawl.id} />
       <StopCard
-        overline={groupStop ? `Now · Stop ${groupStop.order} of ${stops.length}` : 'Meet at stop 1'}
+        overline={groupStop ? `At stop ${groupStop.order} of ${stops.length}` : 'Meet at stop 1'}
         stop={groupStop ?? nextStop}
         usersById={live.usersById}
         memberCount={live.members.length}

@@ -6,7 +6,6 @@ import { colors, motion, radius, shadows } from '../../styles';
 import { getStopStatus } from '../../utils/liveView';
 import StopNumber from './StopNumber';
 
-export const TRACK_HEIGHT = 52;
 // On a longer route only the next stop keeps its label, so that 18 stops fit in 280 pt.
 const MAX_LABELLED_STOP_COUNT = 7;
 
@@ -47,7 +46,7 @@ export default function StopTrack({ stops, nextStop }) {
 }
 
 const styles = StyleSheet.create({
-  track: { height: TRACK_HEIGHT, flexDirection: 'row', alignItems: 'center' },
+  track: { height: 52, flexDirection: 'row', alignItems: 'center' },
   line: { flex: 1, height: 2, backgroundColor: colors.border },
   dot: { width: 10, height: 10, borderRadius: radius.pill, backgroundColor: colors.borderStrong },
   travelled: { backgroundColor: colors.success },

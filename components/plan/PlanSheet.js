@@ -2,6 +2,7 @@ import ArrowLeftRight from 'lucide-react-native/icons/arrow-left-right';
 import Plus from 'lucide-react-native/icons/plus';
 import Trash from 'lucide-react-native/icons/trash';
 import { useState } from 'react';
+import { View } from 'react-native';
 
 import { STOP_COUNT } from '../../constants/crawlLimits';
 import { useAddStop, useDropStop, useReplaceStopBar } from '../../hooks/useLivePlan';
@@ -15,7 +16,6 @@ import ConfirmSheet from '../ConfirmSheet';
 import IconButton from '../IconButton';
 import ListRow from '../ListRow';
 import StopNumber from '../live/StopNumber';
-import RowGroup from '../RowGroup';
 import Sheet from '../Sheet';
 import SwapPicker from './SwapPicker';
 
@@ -58,10 +58,11 @@ export default function PlanSheet({ live: { crawl, stops, nextStop }, onClose })
       subtitle="Everyone is told, and points already earned stay."
       onClose={onClose}
     >
-      <RowGroup>
+      <View>
         {stops.map((stop) => (
           <ListRow
             key={stop.id}
+            divider
             left={<StopNumber stop={stop} status={getStopStatus(stop, nextStop)} />}
             title={stop.bar?.name ?? `Stop ${stop.order}`}
             subtitle={stop.arrivalAt && formatVisit(stop)}
@@ -90,7 +91,7 @@ export default function PlanSheet({ live: { crawl, stops, nextStop }, onClose })
             }
           />
         ))}
-      </RowGroup>
+      </View>
       <Button
         variant="secondary"
         icon={Plus}

@@ -1,4 +1,5 @@
 import { useState } from 'react';
+import { View } from 'react-native';
 
 import HomeSafeRow from '../homeSafe/HomeSafeRow';
 import ChallengeList from '../live/ChallengeList';
@@ -21,17 +22,24 @@ import TeamStandings from './TeamStandings';
 export default function RaceView({ live, onOpenSheet }) {
   const { crawl, myTeam, isOrganiser } = live;
   const [openTeamId, setOpenTeamId] = useState(null);
+  const [cardBottom, setCardBottom] = useState(0);
 
   return (
     <MapLayout
       live={live}
+      inputBottom={cardBottom}
       footer={<RaceFooter live={live} onOpenSheet={onOpenSheet} />}
       onOpenSheet={onOpenSheet}
     >
       {myTeam && <StopTrack stops={live.stops} nextStop={live.nextStop} />}
       <ConnectionBanner crawlId={crawl.id} />
       {myTeam && <FreezeBanner live={live} />}
-      <RaceCard live={live} />
+      <View
+        testID="race-card"
+        onLayout={({ nativeEvent: { layout } }) => setCardBottom(layout.y + layout.height)}
+      >
+        <RaceCard live={live} />
+      </View>
       {isOrganiser && <LateJoiners live={live} />}
       <TeamStandings live={live} onOpenTeam={setOpenTeamId} />
       <RaceNotices live={live} />
@@ -54,7 +62,7 @@ function RaceFooter({ live, onOpenSheet }) {
   if (isRacing && checkInStop) {
     return (
       <CheckInFooter live={live}>
-        <SabotageButton live={live} />
+        <SabotageButton live={live} sharesRow />
       </CheckInFooter>
     );
   }

@@ -1,5 +1,5 @@
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
-import { AccessibilityInfo } from 'react-native';
+import { AccessibilityInfo, DeviceEventEmitter, ScrollView, StyleSheet } from 'react-native';
 
 import { apiError, mockApi, networkError } from '../../test/api';
 import {
@@ -58,6 +58,20 @@ describe('clues', () => {
 
     expect(await screen.findByText(message)).toBeOnTheScreen();
     expect(screen.getByLabelText('Name the bar')).toHaveDisplayValue('Molly');
+  });
+
+  test('the clue card scrolls to just above the keyboard', async () => {
+    await renderLiveCrawl(createRaceState());
+    const card = screen.getByTestId('race-card');
+    const scrollView = screen.UNSAFE_getByType(ScrollView);
+    const mapHeight = StyleSheet.flatten(screen.getByTestId('map-canvas').props.style).height;
+    fireEvent(card, 'layout', { nativeEvent: { layout: { y: 70, height: 200 } } });
+    fireEvent(scrollView, 'layout', { nativeEvent: { layout: { height: 300 } } });
+
+    act(() => DeviceEventEmitter.emit('keyboardDidShow', { endCoordinates: { screenY: 400 } }));
+
+    expect(scrollView.instance.scrollTo).toHaveBeenLastCalledWith({ y: mapHeight + 278 - 300 });
+    act(() => DeviceEventEmitter.emit('keyboardDidHide'));
   });
 
   test(`"We're here" checks in by crawlId alone`, async () => {

@@ -59,7 +59,7 @@ function TeamRow({ team, stopCount, isMine, isWinner, onPress }) {
       <Text
         variant="smallStrong"
         color={team.color}
-        align="left"
+
         numberOfLines={2}
         style={styles.name}
       >
