@@ -41,7 +41,6 @@ export default function PhotoPager({ photos, index, onIndexChange }) {
   }
 
   const pan = Gesture.Pan()
-    .withTestId('photo-pan')
     .onChange(({ changeX, changeY, numberOfPointers }) => {
       if (scale.get() > 1) {
         panX.set(limitPan(panX.get() + changeX, width));

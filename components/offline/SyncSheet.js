@@ -25,7 +25,7 @@ export default function SyncSheet({ visible, onClose }) {
   return (
     <Sheet
       visible={visible}
-      title="Not sent yet"
+      title={pendingItems.length > 0 ? 'Not sent yet' : "What didn't count"}
       subtitle={isWaiting && 'Saved on this phone. Each one counts from the moment you tapped.'}
       onClose={onClose}
     >

@@ -8,7 +8,7 @@ const KIND_NOUNS = {
 };
 
 /** "2 check-ins", "1 check-in and 1 photo", or "5 items" for a greater mix of kinds. */
-export function describeItems(items) {
+function describeItems(items) {
   const kinds = [...new Set(items.map((item) => item.kind))];
   if (kinds.length > 2) return formatCount(items.length, 'item');
   return kinds
@@ -19,11 +19,7 @@ export function describeItems(items) {
 /** What the banner says about the queue, most urgent first, or null when all is sent. */
 export function getSyncStatus({ pendingItems, refusedItems, isOnline }) {
   const failedItems = pendingItems.filter((item) => item.status === 'failed');
-  if (refusedItems.length === 1) {
-    const [{ label, message }] = refusedItems;
-    return { tone: 'danger', message: `${label} didn't count. ${message}` };
-  }
-  if (refusedItems.length > 1) {
+  if (refusedItems.length > 0) {
     return { tone: 'danger', message: `${describeItems(refusedItems)} didn't count.` };
   }
   if (pendingItems.length === 0) return null;

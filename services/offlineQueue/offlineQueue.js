@@ -4,7 +4,7 @@ import { getServerTime } from '../../api/serverClock';
 import { createLane } from './lane';
 import { createQueueStore } from './queueStore';
 
-export const MAX_PHOTO_RETRIES = 3;
+const MAX_PHOTO_RETRIES = 3;
 /** How long `submit` waits for the server before it reports the item as queued. */
 export const SUBMIT_TIMEOUT_MS = 5_000;
 
