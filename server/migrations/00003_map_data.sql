@@ -63,6 +63,10 @@ CREATE TABLE place_names (
     search_name text COLLATE "C" NOT NULL,
     place_id    text COLLATE "C" NOT NULL REFERENCES places ON DELETE CASCADE,
     is_primary  boolean NOT NULL,
+    -- Copies from places, so that search ranks thousands of prefix matches without a join.
+    population  integer NOT NULL,
+    lat         double precision NOT NULL,
+    lon         double precision NOT NULL,
     PRIMARY KEY (search_name, place_id)
 );
 CREATE INDEX place_names_reversed_idx ON place_names (reverse(search_name));

@@ -43,7 +43,7 @@ func TestForeignKeysAreVerifiedAfterTheLoad(t *testing.T) {
 	tx := beginTransaction(t)
 
 	err := bulkload.Run(t.Context(), tx, []string{"place_names"}, func() error {
-		_, err := tx.Exec(t.Context(), "INSERT INTO place_names VALUES ('name', 'unknown', true)")
+		_, err := tx.Exec(t.Context(), "INSERT INTO place_names VALUES ('name', 'unknown', true, 0, 0, 0)")
 		require.NoError(t, err)
 		return nil
 	})

@@ -150,7 +150,7 @@ func TestNeighbourhoodsAndStationsBecomePlaces(t *testing.T) {
 
 	var rows []string
 	require.NoError(t, db.Raw(`
-		SELECT concat_ws('|', search_name, is_primary, kind, region, country, population)
+		SELECT concat_ws('|', search_name, is_primary, kind, region, country, places.population)
 		FROM places JOIN place_names ON place_id = id WHERE kind <> 'town' ORDER BY search_name`).Scan(&rows).Error)
 	assert.Equal(t, []string{
 		"central station|f|station|Bavaria|DE|0",

@@ -103,10 +103,11 @@ func copyTowns(ctx context.Context, tx pgx.Tx, towns []namedPlace) error {
 	var nameRows [][]any
 	for _, town := range towns {
 		for index, searchName := range town.searchNames {
-			nameRows = append(nameRows, []any{searchName, town.ID, index == 0})
+			nameRows = append(nameRows, []any{searchName, town.ID, index == 0, town.Population, town.Lat, town.Lon})
 		}
 	}
-	return copyRows(ctx, tx, "place_names", []string{"search_name", "place_id", "is_primary"}, len(nameRows), func(index int) []any {
+	nameColumns := []string{"search_name", "place_id", "is_primary", "population", "lat", "lon"}
+	return copyRows(ctx, tx, "place_names", nameColumns, len(nameRows), func(index int) []any {
 		return nameRows[index]
 	})
 }

@@ -26,8 +26,9 @@ const insertPlacesSQL = `
 	FROM staged_places AS staged LEFT JOIN find_nearest_town(staged.lat, staged.lon) AS town ON true`
 
 const insertPlaceNamesSQL = `
-	INSERT INTO place_names (search_name, place_id, is_primary)
-	SELECT search_name, id, ordinality = 1 FROM staged_places, unnest(search_names) WITH ORDINALITY AS search_name;
+	INSERT INTO place_names (search_name, place_id, is_primary, population, lat, lon)
+	SELECT search_name, id, ordinality = 1, population, lat, lon
+	FROM staged_places, unnest(search_names) WITH ORDINALITY AS search_name;
 	DROP TABLE staged_places`
 
 // storePlaces replaces each place and its names. No other table refers to a place.

@@ -22,7 +22,7 @@ func LoadHelsinki(t testing.TB, db *gorm.DB) {
 		ID: townID, Kind: model.PlaceKindTown, Name: "Helsinki", Region: "Uusimaa", Country: "FI",
 		Lat: 60.1695, Lon: 24.9354, Population: 658864, TimeZone: "Europe/Helsinki", FetchedAt: StartTime,
 	}).Error)
-	require.NoError(t, db.Exec("INSERT INTO place_names VALUES ('helsinki', ?, true)", townID).Error)
+	require.NoError(t, db.Exec("INSERT INTO place_names SELECT 'helsinki', id, true, population, lat, lon FROM places WHERE id = ?", townID).Error)
 
 	file, err := data.Extracts.ReadFile("helsinki.osm.pbf")
 	require.NoError(t, err)
