@@ -48,7 +48,7 @@ func isUserAdded(barID string) bool {
 // Add creates a bar that only userID and their crawls see until RecordCheckIn makes it public.
 func (s *Service) Add(ctx context.Context, userID uuid.UUID, input openapi.BarInput) (openapi.Bar, error) {
 	now := s.Clock.Now()
-	name := strings.Join(strings.Fields(input.Name), " ")
+	name := textnorm.CleanLine(input.Name)
 	bar := model.Bar{
 		Name: name, SearchName: textnorm.Fold(name), Kind: string(input.Kind), Lat: input.Lat, Lon: input.Lon,
 		CreatedBy: &userID, FetchedAt: now,

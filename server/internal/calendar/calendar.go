@@ -10,6 +10,7 @@ import (
 
 	"hopline/internal/apperror"
 	"hopline/internal/openapi"
+	"hopline/internal/textnorm"
 )
 
 // Export returns one event for an upcoming crawl. It takes the crawl as its viewer sees it, so a
@@ -27,7 +28,7 @@ func Export(crawl openapi.Crawl) (string, error) {
 	event.SetDtStampTime(crawl.UpdatedAt)
 	event.SetStartAt(crawl.StartAt)
 	event.SetEndAt(crawl.StartAt.Add(getDuration(crawl)))
-	event.SetSummary(cleanText(crawl.Title))
+	event.SetSummary(textnorm.CleanLine(crawl.Title))
 	event.SetDescription(describeStops(crawl.Stops))
 	if meetingPoint := crawl.Stops[0].Bar; meetingPoint != nil {
 		event.SetLocation(describeBar(meetingPoint))
@@ -59,14 +60,10 @@ func describeStops(stops []openapi.Stop) string {
 	return strings.Join(lines, "\n")
 }
 
+// describeBar returns one line, because the library does not escape a carriage return.
 func describeBar(bar *openapi.Bar) string {
 	if bar.Address == nil {
-		return cleanText(bar.Name)
+		return textnorm.CleanLine(bar.Name)
 	}
-	return cleanText(bar.Name + ", " + *bar.Address)
-}
-
-// cleanText collapses white space, because the library does not escape a carriage return.
-func cleanText(text string) string {
-	return strings.Join(strings.Fields(text), " ")
+	return textnorm.CleanLine(bar.Name + ", " + *bar.Address)
 }

@@ -4,7 +4,8 @@ package joincode
 import (
 	"crypto/rand"
 	"strings"
-	"unicode"
+
+	"hopline/internal/textnorm"
 )
 
 const (
@@ -23,12 +24,7 @@ func Generate() string {
 	return string(code)
 }
 
-// Normalize returns a typed code in upper case, without spaces and hyphens.
+// Normalize returns a typed or pasted code in upper case, with only its letters and digits.
 func Normalize(code string) string {
-	return strings.Map(func(character rune) rune {
-		if unicode.IsSpace(character) || character == '-' {
-			return -1
-		}
-		return unicode.ToUpper(character)
-	}, code)
+	return strings.ToUpper(strings.ReplaceAll(textnorm.Fold(code), " ", ""))
 }

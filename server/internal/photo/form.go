@@ -6,11 +6,11 @@ import (
 	"io"
 	"mime/multipart"
 	"net"
-	"strings"
 	"time"
 	"unicode/utf8"
 
 	"hopline/internal/apperror"
+	"hopline/internal/textnorm"
 )
 
 const (
@@ -68,8 +68,7 @@ func (f *uploadForm) readPart(part *multipart.Part) error {
 		}
 		f.file = content
 	case "caption":
-		// Form encoding sends each line break as CRLF.
-		caption := strings.TrimSpace(strings.ReplaceAll(string(content), "\r\n", "\n"))
+		caption := textnorm.CleanLines(string(content))
 		if len(content) > maxBytes || utf8.RuneCountInString(caption) > maxCaptionLength {
 			return errCaptionTooLong
 		}

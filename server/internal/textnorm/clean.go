@@ -1,0 +1,36 @@
+package textnorm
+
+import (
+	"strings"
+	"unicode"
+
+	"golang.org/x/text/unicode/norm"
+)
+
+// CleanLine returns text as one line in NFC, with each run of white space and control characters
+// replaced by one space. The result is empty when text has no visible character.
+func CleanLine(text string) string {
+	line := strings.Join(strings.FieldsFunc(norm.NFC.String(strings.ToValidUTF8(text, "")), isSeparator), " ")
+	if !strings.ContainsFunc(line, isVisible) {
+		return ""
+	}
+	return line
+}
+
+// CleanLines applies CleanLine to each line of text, and drops leading and trailing empty lines.
+func CleanLines(text string) string {
+	var lines []string
+	for line := range strings.Lines(text) {
+		lines = append(lines, CleanLine(line))
+	}
+	return strings.TrimSpace(strings.Join(lines, "\n"))
+}
+
+// isSeparator includes the bidirectional controls, which could reorder the text around a name.
+func isSeparator(character rune) bool {
+	return unicode.In(character, unicode.White_Space, unicode.Cc, unicode.Bidi_Control)
+}
+
+func isVisible(character rune) bool {
+	return !unicode.In(character, unicode.White_Space, unicode.Cf, unicode.Variation_Selector, unicode.Other_Default_Ignorable_Code_Point)
+}

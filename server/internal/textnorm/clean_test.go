@@ -1,0 +1,23 @@
+package textnorm_test
+
+import (
+	"testing"
+
+	"github.com/stretchr/testify/assert"
+
+	"hopline/internal/textnorm"
+)
+
+func TestCleanLineKeepsOnlyWhatAReaderNeeds(t *testing.T) {
+	expectedByInput := map[string]string{
+		" Friday\t\r\nnight ": "Friday night", "Cafe\u0301": "Café", "bad\xffbyte": "badbyte",
+		"می\u200cخانه": "می\u200cخانه", "\u200b \ufe0f": "",
+	}
+	for input, expected := range expectedByInput {
+		assert.Equal(t, expected, textnorm.CleanLine(input), input)
+	}
+}
+
+func TestCleanLinesKeepsParagraphs(t *testing.T) {
+	assert.Equal(t, "One\n\nTwo", textnorm.CleanLines("\nOne \r\n\r\n Two\a\n"))
+}
