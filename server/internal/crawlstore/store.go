@@ -82,9 +82,8 @@ func (s Store) UpdateIn(tx *gorm.DB, crawlID uuid.UUID, apply func(Change) error
 
 // Lock takes the crawl's row lock, loads the crawl and finishes it if it is overdue.
 func Lock(tx *gorm.DB, crawlID uuid.UUID, getNow func() time.Time) (Change, error) {
-	// NO KEY UPDATE does not block rows that only reference the crawl, such as positions and photos.
-	if err := tx.Exec("SELECT FROM crawls WHERE id = ? FOR NO KEY UPDATE", crawlID).Error; err != nil {
-		return Change{}, fmt.Errorf("lock crawl %s: %w", crawlID, err)
+	if err := LockRows(tx, crawlID); err != nil {
+		return Change{}, err
 	}
 	crawl, err := Find(tx, crawlID)
 	if err != nil {
@@ -98,6 +97,16 @@ func Lock(tx *gorm.DB, crawlID uuid.UUID, getNow func() time.Time) (Change, erro
 		return change, change.Settle()
 	}
 	return change, nil
+}
+
+// LockRows locks crawls in id order. A transaction that changes several crawls calls it first, so
+// that two such transactions cannot deadlock.
+func LockRows(tx *gorm.DB, crawlIDs ...uuid.UUID) error {
+	// NO KEY UPDATE does not block rows that only reference the crawl, such as positions and photos.
+	if err := tx.Exec("SELECT FROM crawls WHERE id IN ? ORDER BY id FOR NO KEY UPDATE", crawlIDs).Error; err != nil {
+		return fmt.Errorf("lock crawls %v: %w", crawlIDs, err)
+	}
+	return nil
 }
 
 // Find loads the crawl with every child row, as it is stored.

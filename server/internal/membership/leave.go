@@ -2,13 +2,9 @@ package membership
 
 import (
 	"context"
-	"errors"
-	"fmt"
 	"slices"
-	"time"
 
 	"github.com/google/uuid"
-	"gorm.io/gorm"
 
 	"hopline/internal/apperror"
 	"hopline/internal/crawlstore"
@@ -84,52 +80,6 @@ func (s *Service) TransferOrganiserRole(ctx context.Context, userID, crawlID, ta
 		}
 		return setOrganiser(change, successor)
 	})
-}
-
-// LeaveAll prepares the deletion of userID's account within tx. Call it before locking the user's
-// row. The user leaves every unfinished crawl and keeps their row in finished ones. A crawl that
-// they organise passes to the earliest-joined member, or is deleted when there is none.
-func LeaveAll(tx *gorm.DB, userID uuid.UUID, now time.Time) error {
-	var crawlIDs []uuid.UUID
-	if err := tx.Model(&model.Participant{}).Where("user_id = ?", userID).Order("crawl_id").Pluck("crawl_id", &crawlIDs).Error; err != nil {
-		return fmt.Errorf("list the crawls of user %s: %w", userID, err)
-	}
-	for _, crawlID := range crawlIDs {
-		change, err := crawlstore.Lock(tx, crawlID, func() time.Time { return now })
-		if errors.Is(err, rules.ErrCrawlNotFound) {
-			continue
-		}
-		if err != nil {
-			return err
-		}
-		if err := leaveForDeletion(change, userID); err != nil {
-			return err
-		}
-	}
-	return nil
-}
-
-func leaveForDeletion(change crawlstore.Change, userID uuid.UUID) (err error) {
-	if change.Crawl.OrganiserID == userID {
-		successor := findSuccessor(change.Crawl)
-		if successor == nil {
-			return change.DeleteCrawl()
-		}
-		if err := setOrganiser(change, successor); err != nil {
-			return err
-		}
-	}
-	switch participant := rules.FindParticipant(change.Crawl, userID); {
-	case participant == nil:
-	case participant.JoinedAt == nil:
-		err = change.Tx.Delete(participant).Error
-	case change.Crawl.State != model.StateFinished:
-		err = endParticipation(change, participant, model.StatusLeft)
-	}
-	if err != nil {
-		return err
-	}
-	return change.Settle()
 }
 
 func findSuccessor(crawl *model.Crawl) *model.Participant {

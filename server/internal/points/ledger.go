@@ -2,7 +2,9 @@
 package points
 
 import (
+	"bytes"
 	"fmt"
+	"maps"
 	"slices"
 	"time"
 
@@ -42,26 +44,28 @@ func SetWinners(tx *gorm.DB, crawlID uuid.UUID, reason model.PointReason, winner
 	if err := tx.Where("crawl_id = ? AND reason = ?", crawlID, reason).Find(&events).Error; err != nil {
 		return fmt.Errorf("load %s point events: %w", reason, err)
 	}
-	isAwarded := map[uuid.UUID]bool{}
+	eventsByUserID := map[uuid.UUID]model.PointEvent{}
 	for _, event := range events {
-		isAwarded[event.UserID] = true
-		if !slices.Contains(winnerIDs, event.UserID) {
-			if err := revoke(tx, event); err != nil {
-				return err
-			}
-		}
+		eventsByUserID[event.UserID] = event
 	}
-	for _, winnerID := range winnerIDs {
-		if !isAwarded[winnerID] {
-			if err := Award(tx, winnerID, &crawlID, reason, wonAt); err != nil {
-				return err
-			}
+	// Users are updated in id order, so that two crawls with the same winners cannot deadlock.
+	userIDs := slices.AppendSeq(slices.Clone(winnerIDs), maps.Keys(eventsByUserID))
+	slices.SortFunc(userIDs, func(a, b uuid.UUID) int { return bytes.Compare(a[:], b[:]) })
+	for _, userID := range slices.Compact(userIDs) {
+		var err error
+		if event, isAwarded := eventsByUserID[userID]; !isAwarded {
+			err = Award(tx, userID, &crawlID, reason, wonAt)
+		} else if !slices.Contains(winnerIDs, userID) {
+			err = revokeEvent(tx, event)
+		}
+		if err != nil {
+			return err
 		}
 	}
 	return nil
 }
 
-func revoke(tx *gorm.DB, event model.PointEvent) error {
+func revokeEvent(tx *gorm.DB, event model.PointEvent) error {
 	if err := tx.Delete(&event).Error; err != nil {
 		return fmt.Errorf("delete point event %s: %w", event.ID, err)
 	}
