@@ -42,7 +42,7 @@ func (s *Service) locateStopBar(ctx context.Context, request tap) (*model.Bar, e
 		}
 	}
 	if stop == nil {
-		stop = findNearestInRange(listEarlierStops(crawl, currentStop), request.position)
+		stop = findNearestInRange(listOrdinaryStops(crawl, currentStop), request.position)
 	}
 	if stop == nil {
 		return currentStop.Bar, nil
@@ -50,8 +50,14 @@ func (s *Service) locateStopBar(ctx context.Context, request tap) (*model.Bar, e
 	return stop.Bar, nil
 }
 
-func listEarlierStops(crawl *model.Crawl, stop *model.Stop) []*model.Stop {
-	stops := make([]*model.Stop, stop.Position)
+// listOrdinaryStops returns the stops at which a tap that counts for no stop is an ordinary check-in:
+// those before currentStop, or all of them once the crawl has finished.
+func listOrdinaryStops(crawl *model.Crawl, currentStop *model.Stop) []*model.Stop {
+	stopCount := currentStop.Position
+	if crawl.State == model.StateFinished {
+		stopCount = len(crawl.Stops)
+	}
+	stops := make([]*model.Stop, stopCount)
 	for position := range stops {
 		stops[position] = &crawl.Stops[position]
 	}

@@ -31,6 +31,11 @@ func lockTarget(tx *gorm.DB, request tap, venue *model.Bar) (target, error) {
 	if err != nil {
 		return target{}, err
 	}
+	if len(crawlIDs) > 1 {
+		if err := crawlstore.LockRows(tx, crawlIDs...); err != nil {
+			return target{}, err
+		}
+	}
 	var found target
 	for _, crawlID := range crawlIDs {
 		change, err := crawlstore.Lock(tx, crawlID, func() time.Time { return request.now })
@@ -61,8 +66,13 @@ func listCandidateCrawlIDs(tx *gorm.DB, request tap, venue *model.Bar) ([]uuid.U
 	return crawlIDs, nil
 }
 
+// evaluateTarget returns the zero target, which makes the check-in an ordinary one, when the crawl
+// is not in play or the user left it while the tap was queued.
 func evaluateTarget(change crawlstore.Change, request tap, venue *model.Bar) (target, error) {
 	crawl := change.Crawl
+	if rules.HasLeft(crawl, request.userID) {
+		return target{}, nil
+	}
 	member, err := rules.RequireMember(crawl, request.userID)
 	if err != nil || !rules.IsInPlay(crawl, request.occurredAt, request.now) {
 		return target{}, err

@@ -45,6 +45,19 @@ func DraftClues(db *gorm.DB, stops []model.Bar) ([]string, error) {
 	return clues, nil
 }
 
+// DraftClue is DraftClues for one stop. previous is nil for the first stop of a route.
+func DraftClue(db *gorm.DB, target model.Bar, previous *model.Bar) (string, error) {
+	stops := []model.Bar{target}
+	if previous != nil {
+		stops = []model.Bar{*previous, target}
+	}
+	clues, err := DraftClues(db, stops)
+	if err != nil {
+		return "", err
+	}
+	return clues[len(clues)-1], nil
+}
+
 // draftHints reveals as little of the name as it takes for no other of bars to fit.
 func draftHints(target model.Bar, previous *model.Bar, bars []model.Bar) []hint {
 	var locationHints []hint

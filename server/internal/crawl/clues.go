@@ -9,38 +9,41 @@ import (
 	"hopline/internal/rules"
 )
 
-// refreshClues drafts a clue for each new bar of a race that came without one. A drafted clue gives
-// the way from the previous stop, so it is drafted again too; a clue that someone wrote stays.
-func (s *Service) refreshClues(ctx context.Context, crawl *model.Crawl, previousStops []model.Stop) error {
+// refreshClues brings the drafted directions in a race's clues in line with the order of its stops.
+func (s *Service) refreshClues(ctx context.Context, crawl *model.Crawl) (err error) {
 	if crawl.Mode != model.ModeRace {
 		return nil
 	}
-	previousDrafts, err := s.draftClues(ctx, previousStops)
-	if err != nil {
-		return err
-	}
-	drafts, err := s.draftClues(ctx, crawl.Stops)
-	if err != nil {
-		return err
-	}
 	for position := range crawl.Stops {
 		stop := &crawl.Stops[position]
-		previous := rules.FindStopByBar(previousStops, stop.BarID)
-		if (previous == nil && stop.Clue == "") || (previous != nil && stop.Clue == previousDrafts[previous.Position]) {
-			stop.Clue = drafts[position]
+		stop.Clue, err = clue.RefreshClue(s.Store.DB.WithContext(ctx), stop.Clue, *stop.Bar, findPreviousBar(crawl, position))
+		if err != nil {
+			return fmt.Errorf("refresh the clue of stop %s: %w", stop.ID, err)
 		}
 	}
 	return nil
 }
 
-func (s *Service) draftClues(ctx context.Context, stops []model.Stop) ([]string, error) {
-	bars := make([]model.Bar, len(stops))
-	for position, stop := range stops {
-		bars[position] = *stop.Bar
+// draftMissingClues drafts a clue for each stop of a race that has none and whose bar is not in previousStops.
+func (s *Service) draftMissingClues(ctx context.Context, crawl *model.Crawl, previousStops []model.Stop) (err error) {
+	if crawl.Mode != model.ModeRace {
+		return nil
 	}
-	clues, err := clue.DraftClues(s.Store.DB.WithContext(ctx), bars)
-	if err != nil {
-		return nil, fmt.Errorf("draft clues: %w", err)
+	for position := range crawl.Stops {
+		stop := &crawl.Stops[position]
+		if stop.Clue != "" || rules.FindStopByBar(previousStops, stop.BarID) != nil {
+			continue
+		}
+		if stop.Clue, err = clue.DraftClue(s.Store.DB.WithContext(ctx), *stop.Bar, findPreviousBar(crawl, position)); err != nil {
+			return fmt.Errorf("draft a clue for stop %s: %w", stop.ID, err)
+		}
 	}
-	return clues, nil
+	return nil
+}
+
+func findPreviousBar(crawl *model.Crawl, position int) *model.Bar {
+	if position == 0 {
+		return nil
+	}
+	return crawl.Stops[position-1].Bar
 }

@@ -175,3 +175,24 @@ func TestRematchCopiesThePlanIntoTheMembersOwnDraft(t *testing.T) {
 	assert.Equal(t, "Foxes", draft.Teams[1].Name)
 	assert.Equal(t, crawl.Stops, crawl.GetView(mia).Stops)
 }
+
+func TestTitleOfInvisibleCharactersIsRefused(t *testing.T) {
+	alex := servertest.New(t).SignIn("alex")
+
+	for _, title := range []string{"\u200b", "\a\u202e", "\u3000\ufeff", "\u3164"} {
+		input := openapi.CrawlInput{Title: title, Mode: openapi.CrawlModePlain, Stops: []openapi.StopInput{}}
+		alex.Post("/crawls", input).RequireError(http.StatusBadRequest, "missing_name")
+	}
+}
+
+func TestTextsAreStoredWithoutControlCharacters(t *testing.T) {
+	server := servertest.New(t)
+	stop := openapi.StopInput{BarID: insertSpareBar(server).ID, Clue: new(" One\r\nTwo\x00 "), ChallengeText: new("\u200b")}
+	input := openapi.CrawlInput{Title: "\u202e金曜日\x1b 👩\u200d🎤", Mode: openapi.CrawlModeRace, Stops: []openapi.StopInput{stop}}
+
+	view := servertest.Decode[openapi.Crawl](server.SignIn("alex").Post("/crawls", input))
+
+	assert.Equal(t, "金曜日 👩\u200d🎤", view.Title)
+	assert.Equal(t, new("One\nTwo"), view.Stops[0].Clue)
+	assert.Nil(t, view.Stops[0].ChallengeText)
+}

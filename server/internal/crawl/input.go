@@ -15,6 +15,7 @@ import (
 	"hopline/internal/namefilter"
 	"hopline/internal/openapi"
 	"hopline/internal/rules"
+	"hopline/internal/textnorm"
 )
 
 const (
@@ -54,11 +55,14 @@ func (s *Service) applyInput(ctx context.Context, crawl *model.Crawl, input open
 	if crawl.Stops, err = s.parseStops(ctx, crawl, *input.Stops); err != nil {
 		return err
 	}
+	if err := s.refreshClues(ctx, crawl); err != nil {
+		return err
+	}
 	return s.computeRoute(ctx, crawl)
 }
 
 func parseName(fieldLabel, text string) (string, error) {
-	name := strings.Join(strings.Fields(text), " ")
+	name := textnorm.CleanLine(text)
 	if name == "" {
 		return "", apperror.Invalid("missing_name", fmt.Sprintf("Enter a %s.", fieldLabel))
 	}
@@ -96,8 +100,8 @@ func buildStop(crawl *model.Crawl, input openapi.StopInput, venue *model.Bar) mo
 		Bar:           venue,
 		Minutes:       getOrDefault(input.Minutes, defaultMinutes),
 		Par:           getOrDefault(input.Par, rules.DefaultPar),
-		Clue:          strings.TrimSpace(getOrDefault(input.Clue, "")),
-		ChallengeText: strings.TrimSpace(getOrDefault(input.ChallengeText, "")),
+		Clue:          textnorm.CleanLines(getOrDefault(input.Clue, "")),
+		ChallengeText: textnorm.CleanLines(getOrDefault(input.ChallengeText, "")),
 	}
 }
 

@@ -16,7 +16,7 @@ import (
 
 var (
 	errStaleEdit   = apperror.Conflict("stale_edit", "This crawl was changed somewhere else. Reload it and make your change again.")
-	errHiddenRoute = apperror.Forbidden("route_hidden", "You can't change stops that are hidden from you.")
+	errHiddenRoute = apperror.Forbidden("route_hidden", "You can't change the route while some of its stops are hidden from you.")
 )
 
 // computeRoute numbers the crawl's stops and sets their legs and the route totals in memory.

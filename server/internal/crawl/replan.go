@@ -5,7 +5,6 @@ import (
 	"context"
 	"fmt"
 	"slices"
-	"strings"
 
 	"github.com/google/uuid"
 
@@ -15,6 +14,7 @@ import (
 	"hopline/internal/model"
 	"hopline/internal/openapi"
 	"hopline/internal/rules"
+	"hopline/internal/textnorm"
 )
 
 // stopEdit returns the crawl's stops after one change, without modifying the crawl. It runs twice:
@@ -65,19 +65,23 @@ func (s *Service) ReplaceStopBar(ctx context.Context, userID, crawlID, stopID uu
 		if err != nil {
 			return nil, err
 		}
-		if visibility.IsStopHidden(stop.Position) {
+		// This covers a visible stop too: duplicate_stop would tell which bars the hidden ones are.
+		if visibility.HasHiddenStops() {
 			return nil, errHiddenRoute
 		}
 		stops := slices.Clone(crawl.Stops)
 		replaced := &stops[stop.Position]
-		replaced.BarID, replaced.Bar, replaced.Clue = venue.ID, &venue, strings.TrimSpace(getOrDefault(input.Clue, ""))
+		replaced.BarID, replaced.Bar, replaced.Clue = venue.ID, &venue, textnorm.CleanLines(getOrDefault(input.Clue, ""))
 		return stops, requireNewBar(crawl.Stops, &venue)
 	})
 }
 
 // ReorderStops puts the stops of a live crawl in the order of stopIDs. Reached stops cannot move.
 func (s *Service) ReorderStops(ctx context.Context, userID, crawlID uuid.UUID, stopIDs []uuid.UUID) error {
-	return s.replan(ctx, userID, crawlID, rules.LiveStates, "reordered the stops of", func(crawl *model.Crawl, _ rules.Visibility) ([]model.Stop, error) {
+	return s.replan(ctx, userID, crawlID, rules.LiveStates, "reordered the stops of", func(crawl *model.Crawl, visibility rules.Visibility) ([]model.Stop, error) {
+		if visibility.HasHiddenStops() {
+			return nil, errHiddenRoute
+		}
 		reachedCount := len(rules.GetLeadingProgress(crawl))
 		var stops []model.Stop
 		for position, stopID := range stopIDs {
@@ -109,7 +113,10 @@ func (s *Service) replan(ctx context.Context, userID, crawlID uuid.UUID, allowed
 	if edited.Stops, err = edit(edited, rules.GetVisibility(edited, organiser)); err != nil {
 		return err
 	}
-	if err := s.refreshClues(ctx, edited, previousStops); err != nil {
+	if err := s.refreshClues(ctx, edited); err != nil {
+		return err
+	}
+	if err := s.draftMissingClues(ctx, edited, previousStops); err != nil {
 		return err
 	}
 	if err := s.computeRoute(ctx, edited); err != nil {

@@ -70,7 +70,7 @@ func (s *Service) Upload(ctx context.Context, userID, crawlID uuid.UUID, idempot
 	}
 
 	return idempotency.Run(db, key, now, func(tx *gorm.DB) (openapi.Photo, error) {
-		if err := tx.Create(&photo).Error; err != nil {
+		if err := insertPhoto(tx, photo); err != nil {
 			return openapi.Photo{}, err
 		}
 		storedPhoto, err := loadPhoto(tx, photo.ID)
@@ -79,6 +79,18 @@ func (s *Service) Upload(ctx context.Context, userID, crawlID uuid.UUID, idempot
 		}
 		return s.Build(storedPhoto), objects.keep(tx)
 	})
+}
+
+// insertPhoto stores photo, without its stop if that was dropped while the file was processed.
+func insertPhoto(tx *gorm.DB, photo model.Photo) error {
+	stop := tx.Exec("SELECT FROM stops WHERE id = ? FOR KEY SHARE", photo.StopID)
+	if stop.Error != nil {
+		return stop.Error
+	}
+	if stop.RowsAffected == 0 {
+		photo.StopID = nil
+	}
+	return tx.Create(&photo).Error
 }
 
 // newPhoto checks that userID may add to the album, and finds the stop at which the photo was added.
@@ -111,21 +123,8 @@ func (s *Service) newPhoto(ctx context.Context, userID, crawlID uuid.UUID, form 
 			photo.StopID, photo.BarID = &stop.ID, &stop.BarID
 		}
 	}
-	if stop := findKnownCurrentStop(crawl, participant); stop != nil {
+	if stop := rules.FindKnownCurrentStop(crawl, participant); stop != nil {
 		photo.StopID = &stop.ID
 	}
 	return photo, nil
-}
-
-// findKnownCurrentStop returns the stop that a racer's team has solved but not checked in at, or
-// nil. The racer may be standing there, so rivals must not see the photo before they know that stop.
-func findKnownCurrentStop(crawl *model.Crawl, participant *model.Participant) *model.Stop {
-	if crawl.State != model.StateLive || crawl.Mode != model.ModeRace || !rules.IsRacing(participant) {
-		return nil
-	}
-	position := len(rules.GetOwnProgress(crawl, participant))
-	if position == len(crawl.Stops) || rules.FindHiddenCurrentStop(crawl, *participant.TeamID) != nil {
-		return nil
-	}
-	return &crawl.Stops[position]
 }

@@ -45,6 +45,12 @@ func FindParticipant(crawl *model.Crawl, userID uuid.UUID) *model.Participant {
 	return nil
 }
 
+// HasLeft reports whether userID was a member once and no longer is.
+func HasLeft(crawl *model.Crawl, userID uuid.UUID) bool {
+	participant := FindParticipant(crawl, userID)
+	return participant != nil && participant.JoinedAt != nil && !IsMember(participant)
+}
+
 // ListMembers returns the participants for whom IsMember holds, earliest joined first.
 func ListMembers(crawl *model.Crawl) []*model.Participant {
 	var members []*model.Participant

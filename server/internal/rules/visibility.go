@@ -95,3 +95,19 @@ func (v Visibility) IsRival(other *model.Participant) bool {
 	}
 	return !IsOnTeam(other, v.teamID)
 }
+
+// FindKnownCurrentStop returns the current stop of a live race if the participant may already be
+// standing there, because their team has solved it or they have checked in without a team. It
+// returns nil otherwise. Their photos are withheld from everyone to whom that stop is hidden.
+func FindKnownCurrentStop(crawl *model.Crawl, participant *model.Participant) *model.Stop {
+	position := len(GetOwnProgress(crawl, participant))
+	if crawl.State != model.StateLive || crawl.Mode != model.ModeRace || position == len(crawl.Stops) {
+		return nil
+	}
+	stop := &crawl.Stops[position]
+	isSolved := participant.TeamID != nil && FindHiddenCurrentStop(crawl, *participant.TeamID) == nil
+	if isSolved || FindVisit(crawl, participant.ID, stop.ID) != nil {
+		return stop
+	}
+	return nil
+}

@@ -2,6 +2,7 @@
 package visibility
 
 import (
+	"cmp"
 	"fmt"
 	"time"
 
@@ -10,11 +11,12 @@ import (
 	"gorm.io/gorm/clause"
 
 	"hopline/internal/crawlstore"
+	"hopline/internal/friend"
 	"hopline/internal/model"
 	"hopline/internal/rules"
 )
 
-// Filter holds what one viewer may not see in any of their races.
+// Filter holds what one viewer may not see in their own and their friends' races.
 type Filter struct {
 	// HiddenStopIDs lists the stops whose bar is withheld from the viewer.
 	HiddenStopIDs []uuid.UUID
@@ -30,12 +32,20 @@ type liveRace struct {
 	rivalUserIDs  []uuid.UUID
 }
 
-// LoadFilter returns the filter of viewerID at now. It costs one query for a viewer without an
-// unfinished race. A user who left or declined is covered too, since they can still join.
+// raceIDsSQL selects the viewer's unfinished races and the live races of their friends.
+const raceIDsSQL = `
+	SELECT crawl_id FROM participants WHERE user_id = ? AND NOT is_route_author
+	UNION
+	SELECT crawl_id FROM participants JOIN crawls ON crawls.id = crawl_id
+	WHERE mode = 'race' AND state = 'live' AND user_id IN (?)`
+
+// LoadFilter returns the filter of viewerID at now. It costs one query while neither the viewer nor
+// a friend is in an unfinished race. Anyone can still join a live race, so a user who is not in it
+// sees what a member without a team does.
 func LoadFilter(db *gorm.DB, viewerID uuid.UUID, now time.Time) (Filter, error) {
 	var crawls []model.Crawl
 	err := db.Scopes(crawlstore.PreloadProgress).
-		Where("id IN (SELECT crawl_id FROM participants WHERE user_id = ? AND NOT is_route_author)", viewerID).
+		Where("id IN ("+raceIDsSQL+")", viewerID, friend.SelectFriendIDs(viewerID)).
 		Where("mode = 'race' AND state <> 'finished'").
 		Find(&crawls).Error
 	if err != nil {
@@ -44,7 +54,8 @@ func LoadFilter(db *gorm.DB, viewerID uuid.UUID, now time.Time) (Filter, error) 
 	var filter Filter
 	for index := range crawls {
 		crawl := &crawls[index]
-		if viewer := rules.FindParticipant(crawl, viewerID); viewer != nil && !rules.IsOverdue(crawl, now) {
+		if !rules.IsOverdue(crawl, now) {
+			viewer := cmp.Or(rules.FindParticipant(crawl, viewerID), &model.Participant{})
 			filter.addRace(crawl, rules.GetVisibility(crawl, viewer))
 		}
 	}
@@ -82,17 +93,14 @@ func (f Filter) CheckInCondition(table string) clause.Expr {
 	return condition
 }
 
-// PhotoCondition is CheckInCondition for the rows of photos.
+// PhotoCondition is CheckInCondition for the rows of photos. It tests bar_id too, because dropping
+// a stop clears stop_id.
 func (f Filter) PhotoCondition(table string) clause.Expr {
 	condition := gorm.Expr("TRUE")
 	for _, race := range f.liveRaces {
 		condition = gorm.Expr(
-			fmt.Sprintf("? AND (%[1]s.stop_id IS NULL OR %[1]s.stop_id NOT IN ?)", table), condition, race.hiddenStopIDs)
+			fmt.Sprintf("? AND (%[1]s.crawl_id <> ? OR (%[1]s.stop_id IN ? OR %[1]s.bar_id IN ?) IS NOT TRUE)", table),
+			condition, race.crawlID, race.hiddenStopIDs, race.hiddenBarIDs)
 	}
 	return condition
-}
-
-// ScopeCheckIns returns CheckInCondition as a GORM scope.
-func (f Filter) ScopeCheckIns(table string) func(*gorm.DB) *gorm.DB {
-	return func(db *gorm.DB) *gorm.DB { return db.Where(f.CheckInCondition(table)) }
 }
