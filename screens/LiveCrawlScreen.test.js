@@ -148,7 +148,7 @@ describe('polling', () => {
     const Marker = jest.fn(fakeMap.Marker);
     const formatVisit = jest.spyOn(liveSchedule, 'formatVisit');
     const { api } = await renderLiveCrawl(createLiveState({ reachedCount: 1 }), {
-      positions: [{ userId: MIA.id, lat: 60.17, lon: 24.94, updatedAt: getTimeFromNow(-2) }],
+      positions: [{ userId: MIA.id, lat: 60.17, lon: 24.94, unixTime: Date.now() / 1000 - 120 }],
       services: { map: { ...fakeMap, Marker } },
     });
     layOutMap();
@@ -196,7 +196,7 @@ describe('positions', () => {
 
   test("a friend's marker states its age", async () => {
     await renderLiveCrawl(createLiveState(), {
-      positions: [{ userId: MIA.id, lat: 60.17, lon: 24.94, updatedAt: getTimeFromNow(-3) }],
+      positions: [{ userId: MIA.id, lat: 60.17, lon: 24.94, unixTime: Date.now() / 1000 - 180 }],
     });
 
     layOutMap();

@@ -2033,12 +2033,15 @@ components:
         lon: { $ref: '#/components/schemas/Longitude' }
     Position:
       type: object
-      required: [userId, lat, lon, updatedAt]
+      required: [userId, lat, lon, unixTime]
       properties:
         userId: { type: string, format: uuid }
         lat: { $ref: '#/components/schemas/Latitude' }
         lon: { $ref: '#/components/schemas/Longitude' }
-        updatedAt: { type: string, format: date-time }
+        unixTime:
+          description: When the position was sent, in Unix seconds, which keeps the poll small.
+          type: integer
+          format: int64
     LivePoll:
       type: object
       required: [revision, positions]

@@ -30,13 +30,13 @@ function FriendMarkers({ crawlId, usersById }) {
   const now = useServerTime(AGE_INTERVAL_MS);
   return positions
     .filter(({ userId }) => usersById[userId])
-    .map(({ userId, lat, lon, updatedAt }) => (
+    .map(({ userId, lat, lon, unixTime }) => (
       <AvatarMarker
         key={userId}
         point={{ lat, lon }}
         user={usersById[userId]}
-        ageLabel={formatRelativeTime(updatedAt, now)}
-        isStale={now - Date.parse(updatedAt) > STALE_AGE_MS}
+        ageLabel={formatRelativeTime(unixTime * 1000, now)}
+        isStale={now - unixTime * 1000 > STALE_AGE_MS}
       />
     ));
 }

@@ -55,7 +55,7 @@ func TestPollOmitsTheStateUntilSomethingChanges(t *testing.T) {
 	assert.Equal(t, mia.ID, poll(crawl, alex, revision).State.Golf.Rows[0].UserID)
 }
 
-func TestUnchangedPollWithNineFriendsPositionsIsUnderOneKilobyteCompressed(t *testing.T) {
+func TestUnchangedPollWithNineFriendsPositionsIsUnderOneKilobyte(t *testing.T) {
 	server := servertest.New(t)
 	var players []servertest.User
 	for index := range 10 {
@@ -71,7 +71,7 @@ func TestUnchangedPollWithNineFriendsPositionsIsUnderOneKilobyteCompressed(t *te
 	first := poll(crawl, players[0], "")
 	require.Len(t, first.Positions, 9)
 
-	response := players[0].WithHeader("Accept-Encoding", "gzip").Get(crawl.GetPath("/live?revision=" + first.Revision))
+	response := players[0].Get(crawl.GetPath("/live?revision=" + first.Revision))
 
 	response.RequireSuccess()
 	assert.Less(t, len(response.Body), 1000)
@@ -109,7 +109,7 @@ func TestPositionShowsOnlyToFriendsInTheCrawl(t *testing.T) {
 
 	sharePositions(crawl, mia)
 
-	expected := []openapi.Position{{UserID: mia.ID, Lat: 60.17123, Lon: 24.94123, UpdatedAt: servertest.StartTime}}
+	expected := []openapi.Position{{UserID: mia.ID, Lat: 60.17123, Lon: 24.94123, UnixTime: servertest.StartTime.Unix()}}
 	assert.Equal(t, expected, poll(crawl, alex, "").Positions)
 	assert.Empty(t, listPositionUserIDs(crawl, jon))
 }

@@ -33,7 +33,7 @@ func (s *Service) UpdatePosition(ctx context.Context, userID, crawlID uuid.UUID,
 		JOIN users ON users.id = participants.user_id AND users.share_location
 		WHERE participants.crawl_id = ? AND participants.user_id = ? AND participants.status IN ?
 		ON CONFLICT (crawl_id, user_id) DO UPDATE SET lat = excluded.lat, lon = excluded.lon, recorded_at = excluded.recorded_at`,
-		roundCoordinate(input.Lat), roundCoordinate(input.Lon), now.Truncate(time.Second),
+		roundCoordinate(input.Lat), roundCoordinate(input.Lon), now,
 		now.Add(-rules.MaxLiveDuration), crawlID, userID, model.MemberStatuses)
 	if result.Error != nil {
 		return fmt.Errorf("store a position in crawl %s: %w", crawlID, result.Error)
@@ -92,7 +92,7 @@ func (s *Service) loadRevisionAndPositions(ctx context.Context, userID, crawlID 
 	var positions []openapi.Position
 	for _, row := range rows {
 		if row.UserID != nil {
-			positions = append(positions, openapi.Position{UserID: *row.UserID, Lat: row.Lat, Lon: row.Lon, UpdatedAt: row.RecordedAt})
+			positions = append(positions, openapi.Position{UserID: *row.UserID, Lat: row.Lat, Lon: row.Lon, UnixTime: row.RecordedAt.Unix()})
 		}
 	}
 	return rows[0].Revision, positions, nil

@@ -24,7 +24,6 @@ type Limit struct {
 // outside the request's transaction when a refused request must count too. Only a hash of subject
 // is stored.
 func (l Limit) Consume(db *gorm.DB, subject string, now time.Time) error {
-	keyHash := sha256.Sum256([]byte(l.Name + ":" + subject))
 	var requestCount int
 	err := db.Raw(`
 		INSERT INTO rate_limits AS current (key_hash, request_count, expires_at)
@@ -33,7 +32,7 @@ func (l Limit) Consume(db *gorm.DB, subject string, now time.Time) error {
 			request_count = CASE WHEN current.expires_at <= @now THEN 1 ELSE current.request_count + 1 END,
 			expires_at = CASE WHEN current.expires_at <= @now THEN excluded.expires_at ELSE current.expires_at END
 		RETURNING request_count`,
-		map[string]any{"key_hash": hex.EncodeToString(keyHash[:]), "expires_at": now.Add(l.Window), "now": now},
+		map[string]any{"key_hash": l.hashKey(subject), "expires_at": now.Add(l.Window), "now": now},
 	).Scan(&requestCount).Error
 	if err != nil {
 		return err
@@ -42,6 +41,16 @@ func (l Limit) Consume(db *gorm.DB, subject string, now time.Time) error {
 		return apperror.RateLimited("rate_limited", l.Message)
 	}
 	return nil
+}
+
+// Refund takes back one request that Consume counted, for a limit that applies to failures only.
+func (l Limit) Refund(db *gorm.DB, subject string) error {
+	return db.Exec("UPDATE rate_limits SET request_count = request_count - 1 WHERE key_hash = ?", l.hashKey(subject)).Error
+}
+
+func (l Limit) hashKey(subject string) string {
+	keyHash := sha256.Sum256([]byte(l.Name + ":" + subject))
+	return hex.EncodeToString(keyHash[:])
 }
 
 // DeleteExpired removes the counters whose window has closed.
