@@ -2,6 +2,7 @@ package place
 
 import (
 	"fmt"
+	"math"
 	"strings"
 
 	"github.com/google/uuid"
@@ -14,38 +15,52 @@ import (
 
 const (
 	maxMatchCount = 40
+	// maxNameCount is larger, because several alternate names of one place can match.
+	maxNameCount = 200
 	// localBarRadiusM bounds the bars that match by a later word or with a typo, which no index serves.
 	localBarRadiusM = 15_000
 )
 
 // A score is the sum of three parts, each in orders of magnitude of population:
-//   - match: up to 3 when exact, 1 for a prefix, 0 for a prefix of an alternate name, -1 for a typo;
+//   - match: up to 3 when exact, 1 for a prefix, 0 for a prefix of an alternate name, and -1 for a
+//     typo or a short alternate name;
 //   - size: the logarithm of the population, at least 3.5;
 //   - nearness: up to 3, and half of that at about 30 km.
 //
-// The lateral join keeps the planner from scanning every place for a frequent prefix such as "san".
+// A frequent prefix such as "san" matches thousands of names, so only the best are joined to their rows.
 const rankingSQL = `
-	SELECT id, kind, name, region, country, lat, lon FROM (
-		SELECT *, match_score + log(greatest(population, 3000)::float8) + coalesce(
-			3 / (1 + 3.7 * sqrt((lat - @lat)^2 + (cosd(lat) * least(abs(lon - @lon), 360 - abs(lon - @lon)))^2)), 0) AS score
+	WITH best_names AS (
+		SELECT id, is_bar, match_score + log(greatest(population, 3000)::float8) + coalesce(
+			3 / (1 + 3.7 * (point(@lon_scale * least(abs(lon - @lon), 360 - abs(lon - @lon)), lat) <-> point(0, @lat))), 0) AS score
 		FROM (
-			SELECT places.id, kind, name, region, country, lat, lon, population, match_score
-			FROM (SELECT place_id, max(match_score) AS match_score FROM (%s) AS names GROUP BY place_id) AS best_names
-			CROSS JOIN LATERAL (SELECT * FROM places WHERE id = place_id LIMIT 1) AS places
+			SELECT *, false AS is_bar FROM (%s) AS place_matches
 			UNION ALL
-			SELECT id, 'bar', name, '', '', lat, lon, 0, max(match_score) FROM (%s) AS matched_bars GROUP BY id, name, lat, lon
+			SELECT *, true FROM (%s) AS bar_matches
 		) AS matches
-	) AS scored
-	ORDER BY score DESC, id LIMIT @limit`
+		ORDER BY score DESC, id LIMIT @name_limit
+	), best AS (
+		SELECT id, is_bar, max(score) AS score FROM best_names GROUP BY id, is_bar ORDER BY score DESC, id LIMIT @limit
+	)
+	SELECT details.* FROM best, LATERAL (
+		SELECT id, kind, name, region, country, lat, lon FROM places WHERE id = best.id AND NOT is_bar
+		UNION ALL
+		SELECT id, 'bar', name, '', '', lat, lon FROM bars WHERE id = best.id AND is_bar
+	) AS details
+	ORDER BY score DESC, best.id`
 
 const placePrefixSQL = `
-	SELECT place_id, CASE WHEN search_name = @name THEN CAST(@exact_score AS float8) WHEN is_primary THEN 1 ELSE 0 END AS match_score
+	SELECT place_id AS id, population, lat, lon, CASE
+		WHEN NOT (is_primary OR @allows_alternate_prefix) THEN -1
+		WHEN search_name = @name THEN CAST(@exact_score AS float8)
+		WHEN is_primary THEN 1
+		ELSE 0
+	END AS match_score
 	FROM place_names
 	WHERE search_name >= @name AND search_name < @name_end AND (is_primary OR search_name = @name OR @allows_alternate_prefix)`
 
 const placeTypoSQL = `
 	UNION ALL
-	SELECT place_id, -1 FROM place_names
+	SELECT place_id, population, lat, lon, -1 FROM place_names
 	WHERE (search_name >= @head AND search_name < @head_end
 			OR reverse(search_name) >= @reversed_tail AND reverse(search_name) < @reversed_tail_end
 			OR search_name = @swapped)
@@ -53,13 +68,13 @@ const placeTypoSQL = `
 		AND search_name LIKE ANY (string_to_array(@patterns, '|'))`
 
 const barPrefixSQL = `
-	(SELECT id, name, lat, lon, CASE WHEN search_name = @name THEN CAST(@exact_score AS float8) ELSE 1 END AS match_score FROM bars
+	(SELECT id, 0, lat, lon, CASE WHEN search_name = @name THEN CAST(@exact_score AS float8) ELSE 1 END AS match_score FROM bars
 	WHERE search_name >= @name AND search_name < @name_end AND @is_discoverable
 	ORDER BY search_name LIMIT 200)`
 
 const localBarSQL = `
 	UNION ALL
-	SELECT id, name, lat, lon, CASE WHEN ' ' || search_name LIKE @word_prefix THEN 1 ELSE -1 END FROM bars
+	SELECT id, 0, lat, lon, CASE WHEN ' ' || search_name LIKE @word_prefix THEN 1 ELSE -1 END FROM bars
 	WHERE @is_local AND @is_discoverable AND (' ' || search_name LIKE @word_prefix %s)`
 
 const localBarTypoSQL = `
@@ -71,7 +86,7 @@ func loadMatches(db *gorm.DB, viewerID uuid.UUID, query searchQuery, origin *geo
 	name := string(query.name)
 	values := map[string]any{
 		"name": name, "name_end": getPrefixEnd(name), "is_discoverable": bar.MatchDiscoverable(viewerID),
-		"lat": nil, "lon": nil, "limit": maxMatchCount,
+		"lat": nil, "lon": nil, "lon_scale": nil, "limit": maxMatchCount, "name_limit": maxNameCount,
 		"allows_alternate_prefix": len(name) >= minAlternatePrefixBytes,
 		// A short query is more likely the start of a name than a whole one.
 		"exact_score": min(3, float64(len(name))/2),
@@ -94,6 +109,7 @@ func loadMatches(db *gorm.DB, viewerID uuid.UUID, query searchQuery, origin *geo
 	if origin != nil {
 		barSQL += fmt.Sprintf(localBarSQL, barTypoSQL)
 		values["lat"], values["lon"], values["is_local"] = origin.Lat, origin.Lon, bar.MatchNear(localBarRadiusM, *origin)
+		values["lon_scale"] = math.Cos(origin.Lat * math.Pi / 180)
 		// Scripts without spaces, such as Japanese, have no word starts to match.
 		values["word_prefix"] = "% " + name + "%"
 		if len(name) >= 3*len(query.name) {

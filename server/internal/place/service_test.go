@@ -106,3 +106,10 @@ func TestHiddenBarsAndOtherUsersUnconfirmedBarsAreNotFound(t *testing.T) {
 	assert.Len(t, search(alex, "cellar", &center), 1)
 	assert.Empty(t, search(server.SignIn("mia"), "cellar", &center))
 }
+
+func TestShortAlternateNameRanksBelowPrefixMatches(t *testing.T) {
+	server := servertest.New(t)
+	servertest.LoadTowns(t, server.DB, "Hanfeng", "Kaisheim")
+
+	assert.Equal(t, "Kaisheim, DE", describeFirst(search(server.SignIn("alex"), "kai", &center)))
+}
