@@ -25,7 +25,7 @@ CREATE TABLE reports (
     reason         text NOT NULL CHECK (reason IN ('inappropriate', 'harassment', 'spam', 'closed', 'wrong_details', 'other')),
     details        text NOT NULL CHECK (char_length(details) <= 500),
     created_at     timestamptz NOT NULL,
-    resolution     text CHECK (resolution IN ('dismiss', 'remove')),
+    resolution     text CHECK (resolution IN ('dismiss', 'remove', 'delete-account')),
     resolved_at    timestamptz,
     CHECK ((resolution IS NULL) = (resolved_at IS NULL)),
     CHECK ((target_kind = 'bar') = (target_user_id IS NULL))

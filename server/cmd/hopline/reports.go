@@ -40,7 +40,7 @@ func newResolveReportCommand() *cli.Command {
 		ArgsUsage: "REPORT_ID",
 		Flags: []cli.Flag{&cli.StringFlag{
 			Name:     "action",
-			Usage:    "dismiss, or remove: delete the photo, hide the bar or delete the user's account",
+			Usage:    "dismiss; remove, to delete a reported photo or hide a reported bar; or delete-account, for a reported user",
 			Required: true,
 		}},
 		Action: func(ctx context.Context, command *cli.Command) error {

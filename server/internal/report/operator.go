@@ -19,8 +19,10 @@ import (
 const (
 	// ResolutionDismiss leaves the target as it is.
 	ResolutionDismiss = "dismiss"
-	// ResolutionRemove deletes a photo, hides a bar or deletes a user's account.
+	// ResolutionRemove deletes a reported photo or hides a reported bar.
 	ResolutionRemove = "remove"
+	// ResolutionDeleteAccount deletes a reported user's account, which cannot be undone.
+	ResolutionDeleteAccount = "delete-account"
 )
 
 // OpenReport is an unresolved report with the names that the operator needs to judge it.
@@ -57,9 +59,6 @@ func (s *Service) ListOpen(ctx context.Context) ([]OpenReport, error) {
 // Resolve applies resolution to the target of an open report, and closes every open report of that target. It
 // returns the number of reports closed.
 func (s *Service) Resolve(ctx context.Context, reportID uuid.UUID, resolution string) (closedCount int64, err error) {
-	if resolution != ResolutionDismiss && resolution != ResolutionRemove {
-		return 0, fmt.Errorf("action is %q, expected %s or %s", resolution, ResolutionDismiss, ResolutionRemove)
-	}
 	now := s.Clock.Now()
 	err = s.DB.WithContext(ctx).Transaction(func(tx *gorm.DB) error {
 		var row model.Report
@@ -69,6 +68,9 @@ func (s *Service) Resolve(ctx context.Context, reportID uuid.UUID, resolution st
 		}
 		if err != nil {
 			return fmt.Errorf("load report %s: %w", reportID, err)
+		}
+		if removal := getRemovalResolution(row); resolution != ResolutionDismiss && resolution != removal {
+			return fmt.Errorf("action is %q, expected %s or %s for a reported %s", resolution, ResolutionDismiss, removal, row.TargetKind)
 		}
 		update := tx.Model(&model.Report{}).
 			Where("target_kind = ? AND target_id = ? AND resolved_at IS NULL", row.TargetKind, row.TargetID).
@@ -80,6 +82,13 @@ func (s *Service) Resolve(ctx context.Context, reportID uuid.UUID, resolution st
 		return removeTarget(tx, row, now)
 	})
 	return closedCount, err
+}
+
+func getRemovalResolution(row model.Report) string {
+	if openapi.ReportTargetKind(row.TargetKind) == openapi.ReportTargetKindUser {
+		return ResolutionDeleteAccount
+	}
+	return ResolutionRemove
 }
 
 func removeTarget(tx *gorm.DB, row model.Report, now time.Time) error {

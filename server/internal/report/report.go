@@ -4,7 +4,6 @@ package report
 import (
 	"context"
 	"fmt"
-	"strings"
 	"time"
 
 	"github.com/google/uuid"
@@ -18,6 +17,7 @@ import (
 	"hopline/internal/model"
 	"hopline/internal/openapi"
 	"hopline/internal/ratelimit"
+	"hopline/internal/textnorm"
 )
 
 var (
@@ -47,7 +47,7 @@ func (s *Service) Create(ctx context.Context, reporterID uuid.UUID, input openap
 		Reason: string(input.Reason), CreatedAt: now,
 	}
 	if input.Details != nil {
-		row.Details = strings.TrimSpace(*input.Details)
+		row.Details = textnorm.CleanLines(*input.Details)
 	}
 	if err := resolveTarget(db, &row); err != nil {
 		return err
