@@ -12,7 +12,6 @@ import (
 	"time"
 
 	"golang.org/x/crypto/blake2b"
-	"golang.org/x/text/unicode/norm"
 	"gorm.io/gorm"
 	"gorm.io/gorm/clause"
 
@@ -21,6 +20,7 @@ import (
 	"hopline/internal/model"
 	"hopline/internal/openapi"
 	"hopline/internal/ratelimit"
+	"hopline/internal/textnorm"
 )
 
 const (
@@ -99,7 +99,7 @@ func (s *Service) redeemEmailCode(
 	if err := clientSignInLimit.Consume(db, clientAddress, now); err != nil {
 		return err
 	}
-	codeHash := s.hashCode(email, normalizeCode(input.Code))
+	codeHash := s.hashCode(email, textnorm.FoldWithoutSpaces(input.Code))
 	if err := recordCodeAttempt(db, email, codeHash, now); err != nil {
 		return err
 	}
@@ -144,12 +144,8 @@ func (s *Service) hashCode(email, code string) []byte {
 	return hash.Sum(nil)
 }
 
-func normalizeCode(input string) string {
-	return strings.ReplaceAll(strings.Join(strings.Fields(norm.NFKC.String(input)), ""), "-", "")
-}
-
 func parseEmail(input string) (string, error) {
-	email := strings.ToLower(strings.TrimSpace(input))
+	email := textnorm.NormalizeIdentifier(input)
 	address, err := netmail.ParseAddress(email)
 	_, domain, _ := strings.Cut(email, "@")
 	if err != nil || address.Address != email || !strings.Contains(domain, ".") || len(email) > maxEmailBytes {

@@ -4,13 +4,10 @@ import (
 	"context"
 	"errors"
 	"fmt"
-	"strings"
-	"unicode"
 	"unicode/utf8"
 
 	"github.com/google/uuid"
 	"github.com/oapi-codegen/runtime/types"
-	"golang.org/x/text/unicode/norm"
 	"gorm.io/gorm"
 	"gorm.io/gorm/clause"
 
@@ -20,6 +17,7 @@ import (
 	"hopline/internal/namefilter"
 	"hopline/internal/openapi"
 	"hopline/internal/session"
+	"hopline/internal/textnorm"
 	"hopline/internal/username"
 )
 
@@ -98,13 +96,9 @@ func applyUpdate(user *model.User, input openapi.MeUpdate) error {
 	return nil
 }
 
-// parseDisplayName collapses white space and replaces control characters, which could reorder the text around the name.
 func parseDisplayName(input string) (string, error) {
-	words := strings.FieldsFunc(norm.NFC.String(input), func(character rune) bool {
-		return unicode.In(character, unicode.White_Space, unicode.Cc, unicode.Bidi_Control)
-	})
-	name := strings.Join(words, " ")
-	if !strings.ContainsFunc(name, unicode.IsGraphic) || utf8.RuneCountInString(name) > maxDisplayNameLength {
+	name := textnorm.CleanLine(input)
+	if name == "" || utf8.RuneCountInString(name) > maxDisplayNameLength {
 		return "", apperror.Invalid("invalid_display_name", "A display name has 1 to 40 characters.")
 	}
 	return name, namefilter.CheckWithCode("display_name_not_allowed", "display name", name)

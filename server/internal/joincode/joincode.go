@@ -26,5 +26,5 @@ func Generate() string {
 
 // Normalize returns a typed or pasted code in upper case, with only its letters and digits.
 func Normalize(code string) string {
-	return strings.ToUpper(strings.ReplaceAll(textnorm.Fold(code), " ", ""))
+	return strings.ToUpper(textnorm.FoldWithoutSpaces(code))
 }

@@ -26,6 +26,17 @@ func CleanLines(text string) string {
 	return strings.TrimSpace(strings.Join(lines, "\n"))
 }
 
+// NormalizeIdentifier returns an email address or username in lower case and standard width, without
+// surrounding spaces and the direction marks that a copy from a contact card adds.
+func NormalizeIdentifier(text string) string {
+	return strings.ToLower(CleanLine(norm.NFKC.String(text)))
+}
+
+// FoldWithoutSpaces returns only the letters and digits of Fold(text).
+func FoldWithoutSpaces(text string) string {
+	return strings.ReplaceAll(Fold(text), " ", "")
+}
+
 // isSeparator includes the bidirectional controls, which could reorder the text around a name.
 func isSeparator(character rune) bool {
 	return unicode.In(character, unicode.White_Space, unicode.Cc, unicode.Bidi_Control)

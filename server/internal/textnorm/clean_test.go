@@ -21,3 +21,9 @@ func TestCleanLineKeepsOnlyWhatAReaderNeeds(t *testing.T) {
 func TestCleanLinesKeepsParagraphs(t *testing.T) {
 	assert.Equal(t, "One\n\nTwo", textnorm.CleanLines("\nOne \r\n\r\n Two\a\n"))
 }
+
+func TestNormalizeIdentifierAcceptsPastedAndFullWidthText(t *testing.T) {
+	for _, input := range []string{" Mia@Example.com ", "\u202amia@example.com\u202c", "ｍｉａ＠ｅｘａｍｐｌｅ．ｃｏｍ"} {
+		assert.Equal(t, "mia@example.com", textnorm.NormalizeIdentifier(input), input)
+	}
+}

@@ -5,17 +5,16 @@ import (
 	"regexp"
 	"strings"
 
-	"golang.org/x/text/unicode/norm"
-
 	"hopline/internal/apperror"
 	"hopline/internal/namefilter"
+	"hopline/internal/textnorm"
 )
 
 var validPattern = regexp.MustCompile(`^[\p{L}\p{N}_.-][\p{L}\p{M}\p{N}_.-]{2,19}$`)
 
 // Normalize removes surrounding spaces and a leading @, and folds letter case and character width.
 func Normalize(input string) string {
-	return strings.ToLower(strings.TrimPrefix(strings.TrimSpace(norm.NFKC.String(input)), "@"))
+	return strings.TrimPrefix(textnorm.NormalizeIdentifier(input), "@")
 }
 
 // Parse returns the normalized form of a new username, or a validation error.
