@@ -11,16 +11,18 @@ export default function StopSummary({ stop, number, showPar, children }) {
   return (
     <View style={styles.row}>
       <StopBadge number={number} isHidden={!stop.bar} />
-      <View style={styles.text}>
-        <Text variant="bodyStrong" muted={!stop.bar} numberOfLines={2}>
-          {stop.bar?.name ?? `Mystery stop ${number}`}
-        </Text>
-        <Text variant="small" color={stop.isClosedOnArrival ? colors.warning : colors.textMuted}>
-          {formatStopSlot(stop)}
-        </Text>
-        {children}
+      <View style={styles.details}>
+        <View style={styles.text}>
+          <Text variant="bodyStrong" muted={!stop.bar} numberOfLines={2}>
+            {stop.bar?.name ?? `Mystery stop ${number}`}
+          </Text>
+          <Text variant="small" color={stop.isClosedOnArrival ? colors.warning : colors.textMuted}>
+            {formatStopSlot(stop)}
+          </Text>
+          {children}
+        </View>
+        {showPar && <Tag label={`Par ${stop.par}`} color={colors.success} />}
       </View>
-      {showPar && <Tag label={`Par ${stop.par}`} color={colors.success} />}
     </View>
   );
 }
@@ -33,5 +35,12 @@ const styles = StyleSheet.create({
     paddingVertical: 10,
     paddingLeft: spacing.md,
   },
-  text: { flex: 1 },
+  details: {
+    flex: 1,
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    gap: spacing.xs,
+  },
+  text: { flexGrow: 1, maxWidth: '100%' },
 });

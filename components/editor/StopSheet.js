@@ -151,12 +151,13 @@ function SettingRow({ label, children }) {
 
 const styles = StyleSheet.create({
   setting: {
+    flexWrap: 'wrap',
     flexDirection: 'row',
     alignItems: 'center',
     gap: spacing.sm,
     paddingVertical: spacing.sm,
   },
-  settingLabel: { flex: 1 },
+  settingLabel: { flexGrow: 1 },
   control: { minWidth: 176, justifyContent: 'space-between' },
-  order: { flexDirection: 'row', alignItems: 'center' },
+  order: { gap: spacing.sm, flexDirection: 'row', alignItems: 'center' },
 });

@@ -42,7 +42,12 @@ export default function Countdown({ startAt, dueMessage }) {
       aria-label={`Starts in ${units.map(({ value, label }) => `${value} ${label}`).join(' ')}`}
       style={styles.card}
     >
-      <Text variant="overline" color={colors.textAccent} style={styles.label}>
+      <Text
+        variant="overline"
+        color={colors.textAccent}
+        maxFontSizeMultiplier={1.3}
+        style={styles.label}
+      >
         Starts in
       </Text>
       {units.map(({ label, value }) => (
@@ -62,6 +67,6 @@ export default function Countdown({ startAt, dueMessage }) {
 const styles = StyleSheet.create({
   card: { flexDirection: 'row', alignItems: 'center', paddingVertical: spacing.md },
   label: { flex: 1 },
-  unit: { minWidth: 56, alignItems: 'center' },
+  unit: { minWidth: 56, paddingHorizontal: 6, alignItems: 'center' },
   value: { fontVariant: ['tabular-nums'] },
 });
