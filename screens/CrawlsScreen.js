@@ -13,7 +13,6 @@ import LiveCrawlCard from '../components/crawls/LiveCrawlCard';
 import EmptyState from '../components/EmptyState';
 import Header from '../components/Header';
 import IconButton from '../components/IconButton';
-import SyncBanner from '../components/offline/SyncBanner';
 import QueryList from '../components/QueryList';
 import Screen from '../components/Screen';
 import SegmentedControl from '../components/SegmentedControl';
@@ -69,7 +68,6 @@ export default function CrawlsScreen({ navigation }) {
         renderItem={({ item }) => <CrawlCard crawl={item} onPress={() => openCrawl(item)} />}
         header={
           <>
-            <SyncBanner />
             {liveCrawls.map((crawl) => (
               <LiveCrawlCard key={crawl.id} crawl={crawl} onPress={() => openCrawl(crawl)} />
             ))}
