@@ -8,7 +8,6 @@ import (
 	"time"
 	"unicode/utf8"
 
-	"github.com/agnivade/levenshtein"
 	"github.com/google/uuid"
 	"gorm.io/gorm"
 	"gorm.io/gorm/clause"
@@ -25,8 +24,6 @@ import (
 const (
 	userAddedIDPrefix = "u-"
 	duplicateRadiusM  = 150
-	// minLengthForTypo is the length of a name, in characters, from which one edit is a duplicate.
-	minLengthForTypo = 6
 	// confirmingUserCount is how many users other than its creator must check in to make a bar public.
 	confirmingUserCount = 2
 )
@@ -98,7 +95,7 @@ func checkDuplicate(tx *gorm.DB, userID uuid.UUID, bar model.Bar) error {
 func isSameName(first, second string) bool {
 	first, second = getDistinctivePart(first), getDistinctivePart(second)
 	return first == second ||
-		(utf8.RuneCountInString(first) >= minLengthForTypo && levenshtein.ComputeDistance(first, second) == 1)
+		(utf8.RuneCountInString(first) >= textnorm.MinLengthForTypo && textnorm.IsOneTypoApart(first, second))
 }
 
 func getDistinctivePart(searchName string) string {

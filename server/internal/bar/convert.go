@@ -4,6 +4,7 @@ import (
 	"slices"
 	"time"
 
+	"hopline/internal/geo"
 	"hopline/internal/model"
 	"hopline/internal/openapi"
 )
@@ -51,4 +52,13 @@ func omitZeroTime(instant time.Time) *time.Time {
 		return nil
 	}
 	return new(instant.UTC())
+}
+
+// ListPoints returns the position of each bar.
+func ListPoints(bars []model.Bar) []geo.Point {
+	points := make([]geo.Point, len(bars))
+	for index := range bars {
+		points[index] = bars[index].Point()
+	}
+	return points
 }

@@ -80,7 +80,7 @@ func (s *Service) loadFriendVisits(db *gorm.DB, viewerID uuid.UUID, barID string
 	err = db.Table("check_ins").Select(usersummary.Columns+", max(check_ins.occurred_at) AS last_check_in_at").
 		Joins("JOIN users ON users.id = check_ins.user_id").
 		Where("check_ins.bar_id = ? AND check_ins.user_id IN (?)", barID, friend.SelectFriendIDs(viewerID)).
-		Where(filter.CheckInCondition("check_ins")).
+		Where(filter.MatchCheckIns("check_ins")).
 		Group("users.id").Order("last_check_in_at DESC").Scan(&rows).Error
 	if err != nil {
 		return nil, fmt.Errorf("load friends' visits: %w", err)

@@ -50,23 +50,23 @@ func (s *Service) Create(ctx context.Context, key idempotency.Key, input openapi
 		userID: key.UserID, crawlID: input.CrawlID, position: geo.Point{Lat: input.Lat, Lon: input.Lon},
 		accuracyM: input.AccuracyM, occurredAt: occurredAt, now: now,
 	}
-	venue, err := s.resolveBar(ctx, request, input.BarID)
+	targetBar, err := s.resolveBar(ctx, request, input.BarID)
 	if err != nil {
 		return openapi.CheckIn{}, err
 	}
-	if err := rules.CheckDistance(venue, geo.DistanceM(request.position, venue.Point())); err != nil {
+	if err := rules.CheckDistance(targetBar, geo.DistanceM(request.position, targetBar.Point())); err != nil {
 		return openapi.CheckIn{}, err
 	}
 	return idempotency.Run(db, key, now, func(tx *gorm.DB) (openapi.CheckIn, error) {
-		return record(tx, request, venue)
+		return recordCheckIn(tx, request, targetBar)
 	})
 }
 
 func (s *Service) resolveBar(ctx context.Context, request tap, barID *string) (*model.Bar, error) {
 	switch {
 	case barID != nil:
-		venue, err := bar.LoadByID(s.Store.DB.WithContext(ctx), request.userID, *barID, request.now)
-		return &venue, err
+		targetBar, err := bar.LoadByID(s.Store.DB.WithContext(ctx), request.userID, *barID, request.now)
+		return &targetBar, err
 	case request.crawlID != nil:
 		return s.locateStopBar(ctx, request)
 	default:
@@ -74,28 +74,28 @@ func (s *Service) resolveBar(ctx context.Context, request tap, barID *string) (*
 	}
 }
 
-// record stores the check-in. Within the cooldown it links the earlier check-in to the stop
+// recordCheckIn stores the check-in. Within the cooldown it links the earlier check-in to the stop
 // instead, so that the cooldown never blocks a crawl.
-func record(tx *gorm.DB, request tap, venue *model.Bar) (openapi.CheckIn, error) {
-	target, err := lockTarget(tx, request, venue)
+func recordCheckIn(tx *gorm.DB, request tap, targetBar *model.Bar) (openapi.CheckIn, error) {
+	target, err := lockTarget(tx, request, targetBar)
 	if err != nil {
 		return openapi.CheckIn{}, err
 	}
 	if target.isOpen {
 		request.occurredAt = target.visitedAt
 	}
-	checkIn, err := findWithinCooldown(tx, request, venue)
+	checkIn, err := findWithinCooldown(tx, request, targetBar)
 	if err != nil {
 		return openapi.CheckIn{}, err
 	}
-	result := openapi.CheckIn{Bar: bar.ToSummary(*venue), OccurredAt: request.occurredAt}
+	result := openapi.CheckIn{Bar: bar.ToSummary(*targetBar), OccurredAt: request.occurredAt}
 	if target.isOpen || target.isLinkedAtStart(checkIn) {
 		result.CrawlID, result.StopID = &target.Crawl.ID, &target.stop.ID
 	} else if checkIn != nil {
-		return openapi.CheckIn{}, rules.NewCooldownError(venue, checkIn.OccurredAt, request.now)
+		return openapi.CheckIn{}, rules.NewCooldownError(targetBar, checkIn.OccurredAt, request.now)
 	}
 	if checkIn == nil {
-		if checkIn, err = insert(tx, request, venue, result.CrawlID, result.StopID); err != nil {
+		if checkIn, err = insertCheckIn(tx, request, targetBar, result.CrawlID, result.StopID); err != nil {
 			return openapi.CheckIn{}, err
 		}
 		result.Points = points.GetValue(model.ReasonCheckIn)
@@ -110,18 +110,18 @@ func record(tx *gorm.DB, request tap, venue *model.Bar) (openapi.CheckIn, error)
 	return result, target.Settle()
 }
 
-// findWithinCooldown returns the user's check-in at venue within rules.Cooldown of the tap, in
+// findWithinCooldown returns the user's check-in at targetBar within rules.Cooldown of the tap, in
 // either direction, or nil. It locks the user's row, which serialises their parallel taps.
-func findWithinCooldown(tx *gorm.DB, request tap, venue *model.Bar) (*model.CheckIn, error) {
+func findWithinCooldown(tx *gorm.DB, request tap, targetBar *model.Bar) (*model.CheckIn, error) {
 	if err := tx.Exec("SELECT FROM users WHERE id = ? FOR NO KEY UPDATE", request.userID).Error; err != nil {
 		return nil, fmt.Errorf("lock user %s: %w", request.userID, err)
 	}
 	var checkIns []model.CheckIn
 	err := tx.Where("bar_id = ? AND user_id = ? AND occurred_at > ? AND occurred_at < ?",
-		venue.ID, request.userID, request.occurredAt.Add(-rules.Cooldown), request.occurredAt.Add(rules.Cooldown)).
+		targetBar.ID, request.userID, request.occurredAt.Add(-rules.Cooldown), request.occurredAt.Add(rules.Cooldown)).
 		Order("occurred_at DESC").Limit(1).Find(&checkIns).Error
 	if err != nil {
-		return nil, fmt.Errorf("load the check-ins at bar %s: %w", venue.ID, err)
+		return nil, fmt.Errorf("load the check-ins at bar %s: %w", targetBar.ID, err)
 	}
 	if len(checkIns) == 0 {
 		return nil, nil
@@ -129,16 +129,16 @@ func findWithinCooldown(tx *gorm.DB, request tap, venue *model.Bar) (*model.Chec
 	return &checkIns[0], nil
 }
 
-func insert(tx *gorm.DB, request tap, venue *model.Bar, crawlID, stopID *uuid.UUID) (*model.CheckIn, error) {
+func insertCheckIn(tx *gorm.DB, request tap, targetBar *model.Bar, crawlID, stopID *uuid.UUID) (*model.CheckIn, error) {
 	checkIn := &model.CheckIn{
-		ID: uuid.Must(uuid.NewV7()), UserID: request.userID, BarID: venue.ID, CrawlID: crawlID, StopID: stopID,
+		ID: uuid.Must(uuid.NewV7()), UserID: request.userID, BarID: targetBar.ID, CrawlID: crawlID, StopID: stopID,
 		Lat: request.position.Lat, Lon: request.position.Lon, AccuracyM: request.accuracyM,
 		OccurredAt: request.occurredAt, CreatedAt: request.now,
 	}
 	if err := tx.Create(checkIn).Error; err != nil {
-		return nil, fmt.Errorf("insert a check-in at bar %s: %w", venue.ID, err)
+		return nil, fmt.Errorf("insert a check-in at bar %s: %w", targetBar.ID, err)
 	}
-	if err := bar.RecordCheckIn(tx, *venue); err != nil {
+	if err := bar.RecordCheckIn(tx, *targetBar); err != nil {
 		return nil, err
 	}
 	return checkIn, points.Award(tx, request.userID, crawlID, model.ReasonCheckIn, request.occurredAt)

@@ -25,9 +25,9 @@ type target struct {
 }
 
 // lockTarget finds the crawl that the tap counts for: the one it names, or else the user's most
-// recently started crawl in which venue is an open stop.
-func lockTarget(tx *gorm.DB, request tap, venue *model.Bar) (target, error) {
-	crawlIDs, err := listCandidateCrawlIDs(tx, request, venue)
+// recently started crawl in which targetBar is an open stop.
+func lockTarget(tx *gorm.DB, request tap, targetBar *model.Bar) (target, error) {
+	crawlIDs, err := listCandidateCrawlIDs(tx, request, targetBar)
 	if err != nil {
 		return target{}, err
 	}
@@ -42,14 +42,14 @@ func lockTarget(tx *gorm.DB, request tap, venue *model.Bar) (target, error) {
 		if err != nil {
 			return target{}, err
 		}
-		if found, err = evaluateTarget(change, request, venue); err != nil || found.isOpen {
+		if found, err = evaluateTarget(change, request, targetBar); err != nil || found.isOpen {
 			return found, err
 		}
 	}
 	return found, nil
 }
 
-func listCandidateCrawlIDs(tx *gorm.DB, request tap, venue *model.Bar) ([]uuid.UUID, error) {
+func listCandidateCrawlIDs(tx *gorm.DB, request tap, targetBar *model.Bar) ([]uuid.UUID, error) {
 	if request.crawlID != nil {
 		return []uuid.UUID{*request.crawlID}, nil
 	}
@@ -58,7 +58,7 @@ func listCandidateCrawlIDs(tx *gorm.DB, request tap, venue *model.Bar) ([]uuid.U
 		Where("id IN (?)", crawlstore.SelectCrawlIDs(request.userID, model.StatusJoined)).
 		Where("state = 'live' OR finished_at > ?", request.occurredAt).
 		Where("started_at < ?", request.occurredAt.Add(rules.Cooldown)).
-		Where("EXISTS (SELECT FROM stops WHERE stops.crawl_id = crawls.id AND stops.bar_id = ?)", venue.ID).
+		Where("EXISTS (SELECT FROM stops WHERE stops.crawl_id = crawls.id AND stops.bar_id = ?)", targetBar.ID).
 		Order("started_at DESC, id").Pluck("id", &crawlIDs).Error
 	if err != nil {
 		return nil, fmt.Errorf("list the live crawls of user %s: %w", request.userID, err)
@@ -68,7 +68,7 @@ func listCandidateCrawlIDs(tx *gorm.DB, request tap, venue *model.Bar) ([]uuid.U
 
 // evaluateTarget returns the zero target, which makes the check-in an ordinary one, when the crawl
 // is not in play or the user left it while the tap was queued.
-func evaluateTarget(change crawlstore.Change, request tap, venue *model.Bar) (target, error) {
+func evaluateTarget(change crawlstore.Change, request tap, targetBar *model.Bar) (target, error) {
 	crawl := change.Crawl
 	if rules.HasLeft(crawl, request.userID) {
 		return target{}, nil
@@ -77,7 +77,7 @@ func evaluateTarget(change crawlstore.Change, request tap, venue *model.Bar) (ta
 	if err != nil || !rules.IsInPlay(crawl, request.occurredAt, request.now) {
 		return target{}, err
 	}
-	found := target{Change: change, member: member, stop: rules.FindStopByBar(crawl.Stops, venue.ID), visitedAt: request.occurredAt}
+	found := target{Change: change, member: member, stop: rules.FindStopByBar(crawl.Stops, targetBar.ID), visitedAt: request.occurredAt}
 	found.isOpen = slices.Contains(rules.ListOpenStops(crawl, member), found.stop)
 	if found.isOpen {
 		found.visitedAt = rules.ClampVisitTime(crawl, member, found.stop, request.occurredAt)

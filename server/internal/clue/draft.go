@@ -12,7 +12,6 @@ import (
 	"hopline/internal/bar"
 	"hopline/internal/geo"
 	"hopline/internal/model"
-	"hopline/internal/route"
 	"hopline/internal/textnorm"
 )
 
@@ -27,7 +26,7 @@ const (
 // DraftClues returns a clue for each of stops. The clue of a later stop gives the way from the one before it.
 func DraftClues(db *gorm.DB, stops []model.Bar) ([]string, error) {
 	listings, err := bar.LoadListings(
-		db.Where(bar.MatchNear(nearbyRadiusM, route.ListPoints(stops)...)).Where(bar.MatchDiscoverable(uuid.Nil)))
+		db.Where(bar.MatchNear(nearbyRadiusM, bar.ListPoints(stops)...)).Where(bar.MatchDiscoverable(uuid.Nil)))
 	if err != nil {
 		return nil, err
 	}
@@ -64,22 +63,22 @@ func draftHints(target model.Bar, previous *model.Bar, bars []model.Bar) []hint 
 	for _, candidate := range listLocationHints(target, previous) {
 		locationHints = appendIfUsable(locationHints, candidate, target)
 	}
-	rivals := listRivals(target, locationHints, bars)
+	otherMatches := listOtherMatches(target, locationHints, bars)
 
 	hints := locationHints
-	remainingCount := len(rivals) + 1
+	remainingCount := len(otherMatches) + 1
 	for _, level := range maskLevels {
 		if target.SearchName == "" {
 			break
 		}
 		candidate := appendIfUsable(slices.Clone(locationHints), newNameHint(target, level), target)
-		if count := len(listRivals(target, candidate, rivals)); count < remainingCount {
+		if count := len(listOtherMatches(target, candidate, otherMatches)); count < remainingCount {
 			hints, remainingCount = candidate, count
 		}
 	}
 
-	if rivals = listRivals(target, hints, rivals); len(rivals) > 0 {
-		return appendIfUsable(hints, newRankHint(target, rivals), target)
+	if otherMatches = listOtherMatches(target, hints, otherMatches); len(otherMatches) > 0 {
+		return appendIfUsable(hints, newRankHint(target, otherMatches), target)
 	}
 	return hints
 }
@@ -93,16 +92,16 @@ func appendIfUsable(hints []hint, candidate hint, target model.Bar) []hint {
 	return extended
 }
 
-// listRivals returns the bars near target, other than itself, that fit every hint.
-func listRivals(target model.Bar, hints []hint, bars []model.Bar) []model.Bar {
-	var rivals []model.Bar
+// listOtherMatches returns the bars near target, other than itself, that fit every hint.
+func listOtherMatches(target model.Bar, hints []hint, bars []model.Bar) []model.Bar {
+	var otherMatches []model.Bar
 	for _, other := range bars {
 		isNearby := other.ID != target.ID && geo.DistanceM(target.Point(), other.Point()) <= nearbyRadiusM
 		if isNearby && !slices.ContainsFunc(hints, func(h hint) bool { return !h.fits(other) }) {
-			rivals = append(rivals, other)
+			otherMatches = append(otherMatches, other)
 		}
 	}
-	return rivals
+	return otherMatches
 }
 
 func containsName(text, searchName string) bool {

@@ -117,12 +117,12 @@ func maskName(searchName string, isShown maskLevel) string {
 	return strings.Join(words, " ")
 }
 
-// newRankHint tells the target from rivals that fit every other hint, such as two branches of a
+// newRankHint tells the target from otherMatches that fit every other hint, such as two branches of a
 // chain, by its rank from north to south.
-func newRankHint(target model.Bar, rivals []model.Bar) hint {
+func newRankHint(target model.Bar, otherMatches []model.Bar) hint {
 	countFurtherNorth := func(bar model.Bar) int {
 		count := 0
-		for _, other := range append([]model.Bar{target}, rivals...) {
+		for _, other := range append([]model.Bar{target}, otherMatches...) {
 			if other.Lat > bar.Lat {
 				count++
 			}
@@ -135,11 +135,11 @@ func newRankHint(target model.Bar, rivals []model.Bar) hint {
 	switch rank {
 	case 0:
 		position = "the one furthest north"
-	case len(rivals):
+	case len(otherMatches):
 		position = "the one furthest south"
 	}
 	return hint{
-		text: fmt.Sprintf("%d places fit: pick %s.", len(rivals)+1, position),
+		text: fmt.Sprintf("%d places fit: pick %s.", len(otherMatches)+1, position),
 		fits: func(bar model.Bar) bool { return countFurtherNorth(bar) == rank },
 	}
 }

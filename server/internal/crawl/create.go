@@ -80,10 +80,10 @@ func (s *Service) createOnce(ctx context.Context, key idempotency.Key, startNow 
 		if err := insertDraft(change); err != nil || !startNow {
 			return draft.ID, err
 		}
-		if err := publish(change); err != nil {
+		if err := publishDraft(change); err != nil {
 			return draft.ID, err
 		}
-		return draft.ID, start(change)
+		return draft.ID, startCrawl(change)
 	})
 	if err != nil {
 		return openapi.Crawl{}, err

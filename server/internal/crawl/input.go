@@ -92,12 +92,12 @@ func (s *Service) parseStops(ctx context.Context, crawl *model.Crawl, inputs []o
 	return stops, nil
 }
 
-func buildStop(crawl *model.Crawl, input openapi.StopInput, venue *model.Bar) model.Stop {
+func buildStop(crawl *model.Crawl, input openapi.StopInput, targetBar *model.Bar) model.Stop {
 	return model.Stop{
 		ID:            uuid.New(),
 		CrawlID:       crawl.ID,
 		BarID:         input.BarID,
-		Bar:           venue,
+		Bar:           targetBar,
 		Minutes:       getOrDefault(input.Minutes, defaultMinutes),
 		Par:           getOrDefault(input.Par, rules.DefaultPar),
 		Clue:          textnorm.CleanLines(getOrDefault(input.Clue, "")),

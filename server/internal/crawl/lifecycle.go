@@ -14,12 +14,12 @@ import (
 
 // Publish moves a draft to upcoming and delivers its invitations.
 func (s *Service) Publish(ctx context.Context, userID, crawlID uuid.UUID) error {
-	return s.Store.UpdateAsOrganiser(ctx, userID, crawlID, rules.DraftStates, publish)
+	return s.Store.UpdateAsOrganiser(ctx, userID, crawlID, rules.DraftStates, publishDraft)
 }
 
 // Start moves an upcoming crawl to live.
 func (s *Service) Start(ctx context.Context, userID, crawlID uuid.UUID) error {
-	return s.Store.UpdateAsOrganiser(ctx, userID, crawlID, rules.UpcomingStates, start)
+	return s.Store.UpdateAsOrganiser(ctx, userID, crawlID, rules.UpcomingStates, startCrawl)
 }
 
 // End moves a live crawl to finished.
@@ -40,7 +40,7 @@ func (s *Service) Cancel(ctx context.Context, userID, crawlID uuid.UUID) error {
 	})
 }
 
-func publish(change crawlstore.Change) error {
+func publishDraft(change crawlstore.Change) error {
 	if err := rules.RequireMinStopCount(len(change.Crawl.Stops)); err != nil {
 		return err
 	}
@@ -51,7 +51,7 @@ func publish(change crawlstore.Change) error {
 	return change.NotifyInvited(rules.ListInvited(change.Crawl))
 }
 
-func start(change crawlstore.Change) error {
+func startCrawl(change crawlstore.Change) error {
 	crawl := change.Crawl
 	if err := rules.CheckStart(crawl, change.Now); err != nil {
 		return err

@@ -23,25 +23,25 @@ type stopEdit func(crawl *model.Crawl, visibility rules.Visibility) ([]model.Sto
 
 // AddStop appends a stop to a live crawl.
 func (s *Service) AddStop(ctx context.Context, userID, crawlID uuid.UUID, input openapi.StopInput) error {
-	venue, err := bar.LoadByID(s.Store.DB.WithContext(ctx), userID, input.BarID, s.Store.Clock.Now())
+	targetBar, err := bar.LoadByID(s.Store.DB.WithContext(ctx), userID, input.BarID, s.Store.Clock.Now())
 	if err != nil {
 		return err
 	}
-	return s.replan(ctx, userID, crawlID, rules.LiveStates, "added a stop to", func(crawl *model.Crawl, visibility rules.Visibility) ([]model.Stop, error) {
+	return s.changePlan(ctx, userID, crawlID, rules.LiveStates, "added a stop to", func(crawl *model.Crawl, visibility rules.Visibility) ([]model.Stop, error) {
 		if visibility.HasHiddenStops() {
 			return nil, errHiddenRoute
 		}
 		if len(crawl.Stops) >= rules.MaxStopCount {
 			return nil, apperror.Conflict("too_many_stops", fmt.Sprintf("A crawl can have up to %d stops.", rules.MaxStopCount))
 		}
-		stops := append(slices.Clone(crawl.Stops), buildStop(crawl, input, &venue))
-		return stops, cmp.Or(requireNoWinner(crawl), requireNewBar(crawl.Stops, &venue))
+		stops := append(slices.Clone(crawl.Stops), buildStop(crawl, input, &targetBar))
+		return stops, cmp.Or(requireNoWinner(crawl), requireNewBar(crawl.Stops, &targetBar))
 	})
 }
 
 // DropStop removes a stop from a live crawl, with its scores. Check-ins and points stay.
 func (s *Service) DropStop(ctx context.Context, userID, crawlID, stopID uuid.UUID) error {
-	return s.replan(ctx, userID, crawlID, rules.LiveStates, "dropped a stop from", func(crawl *model.Crawl, _ rules.Visibility) ([]model.Stop, error) {
+	return s.changePlan(ctx, userID, crawlID, rules.LiveStates, "dropped a stop from", func(crawl *model.Crawl, _ rules.Visibility) ([]model.Stop, error) {
 		stop, err := rules.RequireStop(crawl, stopID)
 		if err != nil {
 			return nil, err
@@ -56,11 +56,11 @@ func (s *Service) DropStop(ctx context.Context, userID, crawlID, stopID uuid.UUI
 
 // ReplaceStopBar moves a stop to another bar. Its visits, scores and challenges stay.
 func (s *Service) ReplaceStopBar(ctx context.Context, userID, crawlID, stopID uuid.UUID, input openapi.StopBarInput) error {
-	venue, err := bar.LoadByID(s.Store.DB.WithContext(ctx), userID, input.BarID, s.Store.Clock.Now())
+	targetBar, err := bar.LoadByID(s.Store.DB.WithContext(ctx), userID, input.BarID, s.Store.Clock.Now())
 	if err != nil {
 		return err
 	}
-	return s.replan(ctx, userID, crawlID, rules.ChangeableStates, "swapped a stop in", func(crawl *model.Crawl, visibility rules.Visibility) ([]model.Stop, error) {
+	return s.changePlan(ctx, userID, crawlID, rules.ChangeableStates, "swapped a stop in", func(crawl *model.Crawl, visibility rules.Visibility) ([]model.Stop, error) {
 		stop, err := rules.RequireStop(crawl, stopID)
 		if err != nil {
 			return nil, err
@@ -71,14 +71,14 @@ func (s *Service) ReplaceStopBar(ctx context.Context, userID, crawlID, stopID uu
 		}
 		stops := slices.Clone(crawl.Stops)
 		replaced := &stops[stop.Position]
-		replaced.BarID, replaced.Bar, replaced.Clue = venue.ID, &venue, textnorm.CleanLines(getOrDefault(input.Clue, ""))
-		return stops, requireNewBar(crawl.Stops, &venue)
+		replaced.BarID, replaced.Bar, replaced.Clue = targetBar.ID, &targetBar, textnorm.CleanLines(getOrDefault(input.Clue, ""))
+		return stops, requireNewBar(crawl.Stops, &targetBar)
 	})
 }
 
 // ReorderStops puts the stops of a live crawl in the order of stopIDs. Reached stops cannot move.
 func (s *Service) ReorderStops(ctx context.Context, userID, crawlID uuid.UUID, stopIDs []uuid.UUID) error {
-	return s.replan(ctx, userID, crawlID, rules.LiveStates, "reordered the stops of", func(crawl *model.Crawl, visibility rules.Visibility) ([]model.Stop, error) {
+	return s.changePlan(ctx, userID, crawlID, rules.LiveStates, "reordered the stops of", func(crawl *model.Crawl, visibility rules.Visibility) ([]model.Stop, error) {
 		if visibility.HasHiddenStops() {
 			return nil, errHiddenRoute
 		}
@@ -103,8 +103,8 @@ func (s *Service) ReorderStops(ctx context.Context, userID, crawlID uuid.UUID, s
 	})
 }
 
-// replan applies edit, routes the result and tells the members. action names no bar, since a stop can be hidden.
-func (s *Service) replan(ctx context.Context, userID, crawlID uuid.UUID, allowedStates []model.CrawlState, action string, edit stopEdit) error {
+// changePlan applies edit, routes the result and tells the members. action names no bar, since a stop can be hidden.
+func (s *Service) changePlan(ctx context.Context, userID, crawlID uuid.UUID, allowedStates []model.CrawlState, action string, edit stopEdit) error {
 	edited, organiser, err := s.loadAsOrganiser(ctx, userID, crawlID, allowedStates)
 	if err != nil {
 		return err

@@ -81,7 +81,7 @@ func loadEntries(db *gorm.DB, viewerID uuid.UUID, filter visibility.Filter, page
 		"before_id":        page.BeforeID,
 		"oldest_time":      time.Time{},
 		"row_limit":        rowLimit,
-		"check_in_visible": filter.CheckInCondition("check_ins"),
+		"check_in_visible": filter.MatchCheckIns("check_ins"),
 		"photo_visible":    matchVisiblePhotos(filter),
 	}
 	var entries []entry

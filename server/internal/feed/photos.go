@@ -31,7 +31,7 @@ const photoGroupQuery = `
 	ORDER BY created_at DESC, id DESC LIMIT @row_limit`
 
 func matchVisiblePhotos(filter visibility.Filter) clause.Expr {
-	return gorm.Expr("NOT photos.is_hidden AND ?", filter.PhotoCondition("photos"))
+	return gorm.Expr("NOT photos.is_hidden AND ?", filter.MatchPhotos("photos"))
 }
 
 func loadPhotoGroups(db *gorm.DB, arguments map[string]any) ([]entry, error) {

@@ -8,13 +8,12 @@ import (
 	"hopline/internal/geo"
 	"hopline/internal/model"
 	"hopline/internal/openapi"
-	"hopline/internal/route"
+	"hopline/internal/rules"
 	"hopline/internal/stoporder"
 )
 
 const (
 	minutesPerStop = 45
-	minStopCount   = 2
 	// maxAttemptCount bounds the distance matrices computed for each stop count.
 	maxAttemptCount = 3
 	// maxNoiseM varies the plans, so that generating a plain crawl does not predict a surprise race.
@@ -53,12 +52,12 @@ func (r *planRequest) setCandidates(listings []bar.Listing, getRandom func() flo
 }
 
 // buildPlan returns the stops in order. It has fewer than stopCount when no longer plan is found,
-// and is nil when not even minStopCount bars work.
+// and is nil when not even rules.MinStopCount bars work.
 func (r *planRequest) buildPlan(computeMatrix matrixFunc) ([]model.Bar, error) {
-	for stopCount := min(r.stopCount, len(r.candidates)); stopCount >= minStopCount; stopCount-- {
+	for stopCount := min(r.stopCount, len(r.candidates)); stopCount >= rules.MinStopCount; stopCount-- {
 		selections := r.listSelections(stopCount)
 		for _, selected := range selections[:min(len(selections), maxAttemptCount)] {
-			distancesM, err := computeMatrix(route.ListPoints(selected.bars))
+			distancesM, err := computeMatrix(bar.ListPoints(selected.bars))
 			if err != nil {
 				return nil, err
 			}

@@ -40,7 +40,7 @@ func loadHelsinki(t *testing.T) (*servertest.Server, servertest.User, []model.Ba
 	return server, server.SignIn("alex"), bars
 }
 
-func generate(user servertest.User, input openapi.GeneratorInput) openapi.Crawl {
+func generateCrawl(user servertest.User, input openapi.GeneratorInput) openapi.Crawl {
 	return servertest.Decode[openapi.Crawl](user.Post("/crawls/generate", input))
 }
 
@@ -56,7 +56,7 @@ func TestAcceptance5CocktailsGivesADraftFromTheNearbyListWithARoute(t *testing.T
 	_, alex, bars := loadHelsinki(t)
 	input := buildInput(openapi.VibeCocktails, 4, bars)
 
-	crawl := generate(alex, input)
+	crawl := generateCrawl(alex, input)
 
 	assert.Equal(t, openapi.CrawlStateDraft, crawl.State)
 	assert.Equal(t, "Cocktail night in Helsinki", crawl.Title)
@@ -74,7 +74,7 @@ func TestEveryVibePlansEightOpenStopsInHelsinki(t *testing.T) {
 	_, alex, bars := loadHelsinki(t)
 
 	for _, vibe := range []openapi.Vibe{openapi.VibeCheap, openapi.VibeCocktails, openapi.VibeDive, openapi.VibeClubbing, openapi.VibeMixed} {
-		crawl := generate(alex, buildInput(vibe, 8, bars))
+		crawl := generateCrawl(alex, buildInput(vibe, 8, bars))
 
 		assert.Len(t, crawl.Stops, 8, vibe)
 		for _, stop := range crawl.Stops {
@@ -87,7 +87,7 @@ func TestUnknownRepeatedAndClosedBarsAreDropped(t *testing.T) {
 	server := servertest.New(t)
 	bars := insertRow(server, model.Bar{Name: "A"}, model.Bar{Name: "Closed", OpeningHours: new("10:00-18:00")}, model.Bar{Name: "B"})
 
-	crawl := generate(server.SignIn("alex"), buildInput(openapi.VibeMixed, 4, append(bars, model.Bar{ID: "n-404"}, bars[0])))
+	crawl := generateCrawl(server.SignIn("alex"), buildInput(openapi.VibeMixed, 4, append(bars, model.Bar{ID: "n-404"}, bars[0])))
 
 	assert.Equal(t, []string{"A", "B"}, listStopNames(crawl))
 }
@@ -110,7 +110,7 @@ func TestOpeningHoursDecideTheOrder(t *testing.T) {
 		model.Bar{Name: "Opens late", OpeningHours: new("21:30-02:00")}, model.Bar{Name: "Closes early", OpeningHours: new("12:00-21:00")},
 		model.Bar{Name: "Any time"})
 
-	crawl := generate(server.SignIn("alex"), buildInput(openapi.VibeMixed, 3, bars))
+	crawl := generateCrawl(server.SignIn("alex"), buildInput(openapi.VibeMixed, 3, bars))
 
 	assert.Equal(t, []string{"Closes early", "Any time", "Opens late"}, listStopNames(crawl))
 }
@@ -119,7 +119,7 @@ func TestClubbingEndsAtAClub(t *testing.T) {
 	server := servertest.New(t)
 	bars := insertRow(server, model.Bar{Name: "Club", Kind: model.BarKindClub}, model.Bar{Name: "A"}, model.Bar{Name: "B"})
 
-	crawl := generate(server.SignIn("alex"), buildInput(openapi.VibeClubbing, 3, bars))
+	crawl := generateCrawl(server.SignIn("alex"), buildInput(openapi.VibeClubbing, 3, bars))
 
 	assert.Equal(t, []string{"B", "A", "Club"}, listStopNames(crawl))
 }
@@ -129,7 +129,7 @@ func TestACompactWalkIsPreferred(t *testing.T) {
 	bars := append(insertRow(server, model.Bar{Name: "A"}, model.Bar{Name: "B"}, model.Bar{Name: "C"}),
 		server.InsertBar(servertest.OffsetEast(-900), model.Bar{Name: "Outlier"}))
 
-	assert.Equal(t, []string{"A", "B", "C"}, listStopNames(generate(server.SignIn("alex"), buildInput(openapi.VibeMixed, 3, bars))))
+	assert.Equal(t, []string{"A", "B", "C"}, listStopNames(generateCrawl(server.SignIn("alex"), buildInput(openapi.VibeMixed, 3, bars))))
 }
 
 func TestTagVotesOutweighAShortDetour(t *testing.T) {
@@ -138,17 +138,17 @@ func TestTagVotesOutweighAShortDetour(t *testing.T) {
 	bars := insertRow(server, model.Bar{Name: "A"}, model.Bar{Name: "B"}, model.Bar{Name: "C"}, model.Bar{Name: "D"}, model.Bar{Name: "Voted"})
 	require.NoError(t, server.DB.Create(&model.TagVote{BarID: bars[4].ID, Tag: model.VoteTagDive, UserID: alex.ID}).Error)
 
-	assert.Contains(t, listStopNames(generate(alex, buildInput(openapi.VibeDive, 3, bars))), "Voted")
+	assert.Contains(t, listStopNames(generateCrawl(alex, buildInput(openapi.VibeDive, 3, bars))), "Voted")
 }
 
 func TestTryAnotherGivesTheSameDraftADifferentPlan(t *testing.T) {
 	server, alex, bars := loadHelsinki(t)
 	input := buildInput(openapi.VibeMixed, 4, bars)
-	previous := generate(alex, input)
+	previous := generateCrawl(alex, input)
 	input.ReplaceCrawlID = new(previous.ID)
 
 	for range 5 {
-		next := generate(alex, input)
+		next := generateCrawl(alex, input)
 
 		require.Len(t, next.Stops, 4)
 		assert.NotElementsMatch(t, listStopNames(previous), listStopNames(next))
@@ -160,7 +160,7 @@ func TestTryAnotherGivesTheSameDraftADifferentPlan(t *testing.T) {
 func TestTryAnotherOnTheDraftOfAnotherUserIsNotFound(t *testing.T) {
 	server, alex, bars := loadHelsinki(t)
 	input := buildInput(openapi.VibeMixed, 3, bars)
-	input.ReplaceCrawlID = new(generate(alex, input).ID)
+	input.ReplaceCrawlID = new(generateCrawl(alex, input).ID)
 
 	assert.Equal(t, http.StatusNotFound, server.SignIn("mia").Post("/crawls/generate", input).Status)
 }
@@ -169,10 +169,10 @@ func TestSurpriseRaceHidesItsRouteFromTheOrganiserAlsoAfterTryAnother(t *testing
 	server, alex, bars := loadHelsinki(t)
 	input := buildInput(openapi.VibeMixed, 4, bars)
 	input.IsSurprise = new(true)
-	first := generate(alex, input)
+	first := generateCrawl(alex, input)
 	input.IsSurprise, input.ReplaceCrawlID = nil, &first.ID
 
-	for _, crawl := range []openapi.Crawl{first, generate(alex, input)} {
+	for _, crawl := range []openapi.Crawl{first, generateCrawl(alex, input)} {
 		assert.Equal(t, openapi.CrawlModeRace, crawl.Mode)
 		assert.Len(t, crawl.Teams, 2)
 		assert.Nil(t, crawl.RouteGeometry)
@@ -188,7 +188,7 @@ func TestGoNowReturnsALiveCrawlWithAJoinCode(t *testing.T) {
 	input := buildInput(openapi.VibeMixed, 4, bars)
 	input.StartNow = new(true)
 
-	crawl := generate(alex, input)
+	crawl := generateCrawl(alex, input)
 
 	assert.Equal(t, openapi.CrawlStateLive, crawl.State)
 	assert.Len(t, *crawl.JoinCode, 8)
@@ -204,7 +204,7 @@ func TestSurpriseRaceCannotStartNow(t *testing.T) {
 func TestReplayReturnsTheFirstCrawl(t *testing.T) {
 	_, alex, bars := loadHelsinki(t)
 	alex.Client = alex.WithIdempotencyKey("generate-once")
-	first := generate(alex, buildInput(openapi.VibeMixed, 4, bars))
+	first := generateCrawl(alex, buildInput(openapi.VibeMixed, 4, bars))
 
-	assert.Equal(t, first.ID, generate(alex, buildInput(openapi.VibeMixed, 4, nil)).ID)
+	assert.Equal(t, first.ID, generateCrawl(alex, buildInput(openapi.VibeMixed, 4, nil)).ID)
 }

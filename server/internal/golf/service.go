@@ -57,5 +57,5 @@ func resolvePlayer(action crawlstore.StopAction, playerUserID *uuid.UUID) (*mode
 	if _, err := rules.RequireOrganiser(action.Crawl, *action.Member.UserID); err != nil {
 		return nil, err
 	}
-	return rules.RequireOtherMember(action.Crawl, *playerUserID)
+	return rules.RequireTargetMember(action.Crawl, *playerUserID)
 }

@@ -2,6 +2,7 @@
 package leaderboard
 
 import (
+	"cmp"
 	"context"
 	"fmt"
 	"time"
@@ -13,6 +14,7 @@ import (
 	"hopline/internal/friend"
 	"hopline/internal/model"
 	"hopline/internal/openapi"
+	"hopline/internal/ranking"
 	"hopline/internal/timezone"
 	"hopline/internal/usersummary"
 )
@@ -43,18 +45,18 @@ func (s *Service) Get(ctx context.Context, viewerID uuid.UUID, params openapi.Ge
 	err = s.DB.WithContext(ctx).Raw(`
 		SELECT `+usersummary.Columns+`, ? AS points FROM users
 		WHERE id = ANY(ARRAY(?))
-		ORDER BY points DESC, username`, points, friend.SelectSelfAndFriendIDs(viewerID)).Scan(&rows).Error
+		ORDER BY username`, points, friend.SelectSelfAndFriendIDs(viewerID)).Scan(&rows).Error
 	if err != nil {
 		return openapi.Leaderboard{}, fmt.Errorf("load leaderboard: %w", err)
 	}
 
 	items := make([]openapi.LeaderboardEntry, len(rows))
 	for index, row := range rows {
-		items[index] = openapi.LeaderboardEntry{UserID: row.ID, User: s.Users.Build(row.User), Rank: index + 1, Points: row.Points}
-		if index > 0 && row.Points == items[index-1].Points {
-			items[index].Rank = items[index-1].Rank
-		}
+		items[index] = openapi.LeaderboardEntry{UserID: row.ID, User: s.Users.Build(row.User), Points: row.Points}
 	}
+	ranking.AssignRanks(items,
+		func(a, b openapi.LeaderboardEntry) int { return cmp.Compare(b.Points, a.Points) },
+		func(item *openapi.LeaderboardEntry, rank int) { item.Rank = rank })
 	return openapi.Leaderboard{Items: items}, nil
 }
 

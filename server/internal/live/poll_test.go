@@ -15,7 +15,7 @@ import (
 	"hopline/internal/servertest"
 )
 
-func poll(crawl *servertest.Crawl, user servertest.User, revision string) openapi.LivePoll {
+func sendPoll(crawl *servertest.Crawl, user servertest.User, revision string) openapi.LivePoll {
 	return servertest.Decode[openapi.LivePoll](user.Get(crawl.GetPath("/live?revision=" + revision)))
 }
 
@@ -36,7 +36,7 @@ func sharePositions(crawl *servertest.Crawl, users ...servertest.User) {
 
 func listPositionUserIDs(crawl *servertest.Crawl, user servertest.User) []uuid.UUID {
 	var userIDs []uuid.UUID
-	for _, position := range poll(crawl, user, "").Positions {
+	for _, position := range sendPoll(crawl, user, "").Positions {
 		userIDs = append(userIDs, position.UserID)
 	}
 	return userIDs
@@ -46,13 +46,13 @@ func TestPollOmitsTheStateUntilSomethingChanges(t *testing.T) {
 	server := servertest.New(t)
 	alex, mia := server.SignIn("alex"), server.SignIn("mia")
 	crawl := server.StartCrawl(openapi.CrawlModeGolf, alex, mia)
-	revision := poll(crawl, alex, "").Revision
+	revision := sendPoll(crawl, alex, "").Revision
 	server.Clock.Advance(5 * time.Second)
 
 	assert.JSONEq(t, `{"revision": "`+revision+`", "positions": []}`, string(alex.Get(crawl.GetPath("/live?revision="+revision)).Body))
 	crawl.SaveScore(mia, 0, 2).RequireSuccess()
 
-	assert.Equal(t, mia.ID, poll(crawl, alex, revision).State.Golf.Rows[0].UserID)
+	assert.Equal(t, mia.ID, sendPoll(crawl, alex, revision).State.Golf.Rows[0].UserID)
 }
 
 func TestUnchangedPollWithNineFriendsPositionsIsUnderOneKilobyte(t *testing.T) {
@@ -68,7 +68,7 @@ func TestUnchangedPollWithNineFriendsPositionsIsUnderOneKilobyte(t *testing.T) {
 		position := geo.Offset(crawl.Bars[0].Point(), float64(index*37), 300)
 		player.Put(crawl.GetPath("/position"), openapi.PositionInput{Lat: position.Lat, Lon: position.Lon}).RequireSuccess()
 	}
-	first := poll(crawl, players[0], "")
+	first := sendPoll(crawl, players[0], "")
 	require.Len(t, first.Positions, 9)
 
 	response := players[0].Get(crawl.GetPath("/live?revision=" + first.Revision))
@@ -83,18 +83,18 @@ func TestPollReportsTheEndOfAFreeze(t *testing.T) {
 	crawl := server.StartRace(server.SignIn("alex"), []servertest.User{mia}, []servertest.User{jon})
 	crawl.VisitStops(jon, 0)
 	crawl.Sabotage(mia, 1).RequireSuccess()
-	revision := poll(crawl, jon, "").Revision
+	revision := sendPoll(crawl, jon, "").Revision
 
 	server.Clock.Advance(5 * time.Minute)
 
-	assert.Nil(t, poll(crawl, jon, revision).State.Race.Teams[1].FrozenUntil)
+	assert.Nil(t, sendPoll(crawl, jon, revision).State.Race.Teams[1].FrozenUntil)
 }
 
 func TestRemovedMemberGetsNoCachedPoll(t *testing.T) {
 	server := servertest.New(t)
 	alex, mia := server.SignIn("alex"), server.SignIn("mia")
 	crawl := server.StartCrawl(openapi.CrawlModePlain, alex, mia)
-	poll(crawl, mia, "")
+	sendPoll(crawl, mia, "")
 
 	alex.Delete(crawl.GetPath("/participants/" + mia.ID.String())).RequireSuccess()
 
@@ -110,7 +110,7 @@ func TestPositionShowsOnlyToFriendsInTheCrawl(t *testing.T) {
 	sharePositions(crawl, mia)
 
 	expected := []openapi.Position{{UserID: mia.ID, Lat: 60.17123, Lon: 24.94123, UnixTime: servertest.StartTime.Unix()}}
-	assert.Equal(t, expected, poll(crawl, alex, "").Positions)
+	assert.Equal(t, expected, sendPoll(crawl, alex, "").Positions)
 	assert.Empty(t, listPositionUserIDs(crawl, jon))
 }
 

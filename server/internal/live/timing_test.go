@@ -32,12 +32,12 @@ func TestDelayGrowsWhileTheGroupOverstays(t *testing.T) {
 	crawl := server.StartCrawl(openapi.CrawlModePlain, alex)
 	alex.CheckIn(crawl.Bars[0]).RequireSuccess()
 	server.Clock.Set(*crawl.Stops[1].ArrivalAt)
-	onTime := poll(crawl, alex, "")
+	onTime := sendPoll(crawl, alex, "")
 	assert.Zero(t, onTime.State.DelayMinutes)
 
 	server.Clock.Advance(15 * time.Minute)
 
-	assert.Equal(t, 15, poll(crawl, alex, onTime.Revision).State.DelayMinutes)
+	assert.Equal(t, 15, sendPoll(crawl, alex, onTime.Revision).State.DelayMinutes)
 }
 
 func TestDelayWarnsOfAClosedBarAndSuggestsAnOrder(t *testing.T) {
@@ -63,10 +63,10 @@ func TestHiddenStopHasNoArrivalTimeAndDoesNotMoveTheDelay(t *testing.T) {
 	mia := server.SignIn("mia")
 	crawl := server.StartRace(server.SignIn("alex"), []servertest.User{mia}, []servertest.User{server.SignIn("jon")})
 	crawl.VisitStops(mia, 0)
-	first := poll(crawl, mia, "")
+	first := sendPoll(crawl, mia, "")
 
 	server.Clock.Advance(2 * time.Hour)
 
 	assert.Nil(t, first.State.Stops[1].ArrivalAt)
-	assert.Nil(t, poll(crawl, mia, first.Revision).State)
+	assert.Nil(t, sendPoll(crawl, mia, first.Revision).State)
 }

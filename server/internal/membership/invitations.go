@@ -40,7 +40,7 @@ func (s *Service) Accept(ctx context.Context, userID, crawlID uuid.UUID) error {
 		if _, err := rules.RequireViewer(change.Crawl, userID); err != nil {
 			return err
 		}
-		_, err := admit(change, userID)
+		_, err := admitUser(change, userID)
 		return err
 	})
 }

@@ -20,7 +20,7 @@ func publishCrawl(t *testing.T) (server *servertest.Server, crawl *servertest.Cr
 	return server, server.PublishCrawl(openapi.CrawlModePlain, alex), alex, mia
 }
 
-func invite(crawl *servertest.Crawl, users ...servertest.User) servertest.Response {
+func inviteUsers(crawl *servertest.Crawl, users ...servertest.User) servertest.Response {
 	var userIDs []uuid.UUID
 	for _, user := range users {
 		userIDs = append(userIDs, user.ID)
@@ -122,14 +122,14 @@ func TestCrawlHoldsTwoHundredParticipants(t *testing.T) {
 	server.MakeFriends(alex, mia)
 
 	crawl.Join(mia, nil).RequireError(http.StatusConflict, "crawl_full")
-	invite(crawl, mia).RequireError(http.StatusConflict, "crawl_full")
+	inviteUsers(crawl, mia).RequireError(http.StatusConflict, "crawl_full")
 }
 
 func TestInvitedFriendReadsThePlanAndAccepts(t *testing.T) {
 	server, crawl, alex, mia := publishCrawl(t)
 	server.MakeFriends(alex, mia)
-	invite(crawl, mia, mia).RequireSuccess()
-	invite(crawl, mia).RequireSuccess()
+	inviteUsers(crawl, mia, mia).RequireSuccess()
+	inviteUsers(crawl, mia).RequireSuccess()
 
 	assert.Nil(t, crawl.GetView(mia).JoinCode)
 	mia.Get(crawl.GetPath("/live")).RequireError(http.StatusForbidden, "not_joined")
@@ -143,7 +143,7 @@ func TestDeclinedInvitationShowsOnlyToTheOrganiser(t *testing.T) {
 	server, crawl, alex, mia := publishCrawl(t)
 	jon := server.SignIn("jon")
 	server.MakeFriends(alex, mia)
-	invite(crawl, mia).RequireSuccess()
+	inviteUsers(crawl, mia).RequireSuccess()
 	crawl.Join(jon, nil).RequireSuccess()
 
 	mia.Post(crawl.GetPath("/decline"), nil).RequireSuccess()
@@ -156,16 +156,25 @@ func TestDeclinedInvitationShowsOnlyToTheOrganiser(t *testing.T) {
 func TestOnlyFriendsCanBeInvited(t *testing.T) {
 	_, crawl, _, mia := publishCrawl(t)
 
-	invite(crawl, mia).RequireError(http.StatusForbidden, "not_friend")
+	inviteUsers(crawl, mia).RequireError(http.StatusForbidden, "not_friend")
 }
 
 func TestWithdrawnInvitationDoesNotBlockTheJoinCode(t *testing.T) {
 	server, crawl, alex, mia := publishCrawl(t)
 	server.MakeFriends(alex, mia)
-	invite(crawl, mia).RequireSuccess()
+	inviteUsers(crawl, mia).RequireSuccess()
 
 	alex.Delete(getParticipantPath(crawl, mia)).RequireSuccess()
 
 	mia.Post(crawl.GetPath("/accept"), nil).RequireError(http.StatusNotFound, "crawl_not_found")
+	crawl.Join(mia, nil).RequireSuccess()
+}
+
+func TestCorrectCodesDoNotCountAsGuesses(t *testing.T) {
+	_, crawl, _, mia := publishCrawl(t)
+	for range 20 {
+		mia.Get("/join-codes/" + *crawl.JoinCode).RequireSuccess()
+	}
+
 	crawl.Join(mia, nil).RequireSuccess()
 }

@@ -56,7 +56,7 @@ func (s *Service) Remove(ctx context.Context, userID, crawlID, targetUserID uuid
 // Withdraw takes a racer out of a live race. They stay a member.
 func (s *Service) Withdraw(ctx context.Context, userID, crawlID, targetUserID uuid.UUID) error {
 	return s.Store.UpdateAsOrganiser(ctx, userID, crawlID, rules.LiveStates, func(change crawlstore.Change) error {
-		racer, err := rules.RequireOtherMember(change.Crawl, targetUserID)
+		racer, err := rules.RequireTargetMember(change.Crawl, targetUserID)
 		if err != nil {
 			return err
 		}
@@ -74,7 +74,7 @@ func (s *Service) Withdraw(ctx context.Context, userID, crawlID, targetUserID uu
 // TransferOrganiserRole makes the member targetUserID the organiser.
 func (s *Service) TransferOrganiserRole(ctx context.Context, userID, crawlID, targetUserID uuid.UUID) error {
 	return s.Store.UpdateAsOrganiser(ctx, userID, crawlID, rules.JoinableStates, func(change crawlstore.Change) error {
-		successor, err := rules.RequireOtherMember(change.Crawl, targetUserID)
+		successor, err := rules.RequireTargetMember(change.Crawl, targetUserID)
 		if err != nil || targetUserID == userID {
 			return err
 		}

@@ -24,7 +24,7 @@ func TestOrganiserRolePassesToTheEarliestJoinedMember(t *testing.T) {
 			server, crawl, alex, mia := publishCrawl(t)
 			jon := server.SignIn("jon")
 			server.MakeFriends(alex, jon)
-			invite(crawl, jon).RequireSuccess()
+			inviteUsers(crawl, jon).RequireSuccess()
 			crawl.Join(mia, nil).RequireSuccess()
 			server.Clock.Advance(time.Minute)
 			crawl.Join(jon, nil).RequireSuccess()

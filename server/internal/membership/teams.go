@@ -46,7 +46,7 @@ func (s *Service) BalanceTeams(ctx context.Context, userID, crawlID uuid.UUID) e
 		members := slices.DeleteFunc(rules.ListMembers(change.Crawl), func(member *model.Participant) bool {
 			return member.IsRouteAuthor && member.TeamID == nil
 		})
-		participants := slices.Concat(shuffle(members), shuffle(rules.ListInvited(change.Crawl)))
+		participants := slices.Concat(shuffleParticipants(members), shuffleParticipants(rules.ListInvited(change.Crawl)))
 		if len(participants) == 0 {
 			return nil
 		}
@@ -57,7 +57,7 @@ func (s *Service) BalanceTeams(ctx context.Context, userID, crawlID uuid.UUID) e
 	})
 }
 
-func shuffle(participants []*model.Participant) []*model.Participant {
+func shuffleParticipants(participants []*model.Participant) []*model.Participant {
 	rand.Shuffle(len(participants), func(i, j int) { participants[i], participants[j] = participants[j], participants[i] })
 	return participants
 }

@@ -33,7 +33,7 @@ const (
 	PlaceKindStation       = "station"
 )
 
-// Bar is a venue imported from OpenStreetMap or added by a user.
+// Bar is a targetBar imported from OpenStreetMap or added by a user.
 type Bar struct {
 	// ID is n-, w- or r- plus the OpenStreetMap id. Left empty on create, it becomes u- plus a number.
 	ID   string `gorm:"primaryKey;default:(-)"`

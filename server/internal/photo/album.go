@@ -36,7 +36,7 @@ func (s *Service) List(ctx context.Context, userID, crawlID uuid.UUID, page pagi
 	album := db.Model(&model.Photo{}).
 		Where("crawl_id = ?", crawlID).
 		Where("user_id = ? OR (NOT is_hidden AND user_id NOT IN (?) AND ?)",
-			userID, friend.SelectBlockedIDs(userID), filter.PhotoCondition("photos")).
+			userID, friend.SelectBlockedIDs(userID), filter.MatchPhotos("photos")).
 		Session(&gorm.Session{})
 
 	var totalCount int64

@@ -44,7 +44,7 @@ func (s *Service) UploadAvatar(ctx context.Context, userID uuid.UUID, body *mult
 		if update.Error != nil || update.RowsAffected == 0 {
 			return update.Error
 		}
-		return objects.keep(tx)
+		return objects.cancelDeletion(tx)
 	})
 }
 

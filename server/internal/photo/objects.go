@@ -26,7 +26,7 @@ const (
 var errStoreUnavailable = apperror.Unavailable("photos_unavailable", "Photos are unavailable right now. Try again in a moment.")
 
 // pendingObjects holds the outbox tasks that will delete newly stored objects, unless the
-// transaction that records the objects calls keep.
+// transaction that records the objects calls cancelDeletion.
 type pendingObjects []int64
 
 func (s *Service) storeObjects(ctx context.Context, contentByKey map[string][]byte, now time.Time) (pendingObjects, error) {
@@ -46,7 +46,7 @@ func (s *Service) storeObjects(ctx context.Context, contentByKey map[string][]by
 	return pending, nil
 }
 
-func (p pendingObjects) keep(tx *gorm.DB) error {
+func (p pendingObjects) cancelDeletion(tx *gorm.DB) error {
 	for _, taskID := range p {
 		if err := outbox.Cancel(tx, taskID); err != nil {
 			return err

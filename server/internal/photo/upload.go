@@ -48,7 +48,7 @@ func (s *Service) Upload(ctx context.Context, userID, crawlID uuid.UUID, idempot
 		return openapi.Photo{}, err
 	}
 
-	photo, err := s.newPhoto(ctx, userID, crawlID, form, now)
+	photo, err := s.buildPhotoRow(ctx, userID, crawlID, form, now)
 	if err != nil {
 		return openapi.Photo{}, err
 	}
@@ -77,7 +77,7 @@ func (s *Service) Upload(ctx context.Context, userID, crawlID uuid.UUID, idempot
 		if err != nil {
 			return openapi.Photo{}, err
 		}
-		return s.Build(storedPhoto), objects.keep(tx)
+		return s.Build(storedPhoto), objects.cancelDeletion(tx)
 	})
 }
 
@@ -93,8 +93,8 @@ func insertPhoto(tx *gorm.DB, photo model.Photo) error {
 	return tx.Create(&photo).Error
 }
 
-// newPhoto checks that userID may add to the album, and finds the stop at which the photo was added.
-func (s *Service) newPhoto(ctx context.Context, userID, crawlID uuid.UUID, form uploadForm, now time.Time) (model.Photo, error) {
+// buildPhotoRow checks that userID may add to the album, and finds the stop at which the photo was added.
+func (s *Service) buildPhotoRow(ctx context.Context, userID, crawlID uuid.UUID, form uploadForm, now time.Time) (model.Photo, error) {
 	crawl, err := s.Crawls.Load(ctx, crawlID)
 	if err != nil {
 		return model.Photo{}, err

@@ -16,7 +16,7 @@ import (
 
 var center = servertest.HelsinkiCenter
 
-func search(user servertest.User, text string, origin *geo.Point) []openapi.Place {
+func searchPlaces(user servertest.User, text string, origin *geo.Point) []openapi.Place {
 	path := "/places?q=" + url.QueryEscape(text)
 	if origin != nil {
 		path += fmt.Sprintf("&lat=%f&lon=%f", origin.Lat, origin.Lon)
@@ -44,7 +44,7 @@ func TestTownsRankByMatchAndSize(t *testing.T) {
 		"lqndqn": "no result", "%": "no result", "_____": "no result", "' OR 1=1 --": "no result",
 	}
 	for query, expected := range expectedByQuery {
-		assert.Equal(t, expected, describeFirst(search(alex, query, nil)), query)
+		assert.Equal(t, expected, describeFirst(searchPlaces(alex, query, nil)), query)
 	}
 }
 
@@ -52,7 +52,7 @@ func TestNearnessOutranksSize(t *testing.T) {
 	server := servertest.New(t)
 	servertest.LoadTowns(t, server.DB, "London")
 
-	assert.Equal(t, "London, CA", describeFirst(search(server.SignIn("alex"), "london", &geo.Point{Lat: 43, Lon: -81.2})))
+	assert.Equal(t, "London, CA", describeFirst(searchPlaces(server.SignIn("alex"), "london", &geo.Point{Lat: 43, Lon: -81.2})))
 }
 
 func TestMajorCityOutranksANearbyBarThatStartsWithItsName(t *testing.T) {
@@ -60,7 +60,7 @@ func TestMajorCityOutranksANearbyBarThatStartsWithItsName(t *testing.T) {
 	servertest.LoadTowns(t, server.DB, "London")
 	server.InsertBar(center, model.Bar{Name: "London Pub"})
 
-	assert.Equal(t, "London, GB", describeFirst(search(server.SignIn("alex"), "london", &center)))
+	assert.Equal(t, "London, GB", describeFirst(searchPlaces(server.SignIn("alex"), "london", &center)))
 }
 
 func TestNearbyBarOutranksDistantTownsForAShortPrefix(t *testing.T) {
@@ -68,7 +68,7 @@ func TestNearbyBarOutranksDistantTownsForAShortPrefix(t *testing.T) {
 	servertest.LoadTowns(t, server.DB, "Helsinki", "Kai", "Kaifeng", "Cairo")
 	server.InsertBar(center, model.Bar{Name: "Kaisla"})
 
-	assert.Equal(t, "Kaisla, FI", describeFirst(search(server.SignIn("alex"), "kai", &center)))
+	assert.Equal(t, "Kaisla, FI", describeFirst(searchPlaces(server.SignIn("alex"), "kai", &center)))
 }
 
 func TestNearbyBarsMatchByAnyWordOrWithATypo(t *testing.T) {
@@ -79,9 +79,9 @@ func TestNearbyBarsMatchByAnyWordOrWithATypo(t *testing.T) {
 	alex := server.SignIn("alex")
 
 	for _, query := range []string{"molly", "malone", "Molly Malone’s", "moly malones", "malnoes"} {
-		assert.Equal(t, "Molly Malone's, FI", describeFirst(search(alex, query, &center)), query)
+		assert.Equal(t, "Molly Malone's, FI", describeFirst(searchPlaces(alex, query, &center)), query)
 	}
-	assert.Equal(t, "立ち飲み富士屋, FI", describeFirst(search(alex, "富士", &center)))
+	assert.Equal(t, "立ち飲み富士屋, FI", describeFirst(searchPlaces(alex, "富士", &center)))
 }
 
 func TestBarResultCarriesTheBarAndItsTown(t *testing.T) {
@@ -89,7 +89,7 @@ func TestBarResultCarriesTheBarAndItsTown(t *testing.T) {
 	servertest.LoadTowns(t, server.DB, "Helsinki")
 	bar := server.InsertBar(servertest.OffsetEast(200), model.Bar{Name: "Kaisla"})
 
-	places := search(server.SignIn("alex"), "kaisla", &center)
+	places := searchPlaces(server.SignIn("alex"), "kaisla", &center)
 
 	require.Len(t, places, 1)
 	assert.Equal(t, "Helsinki", places[0].Region)
@@ -103,13 +103,13 @@ func TestHiddenBarsAndOtherUsersUnconfirmedBarsAreNotFound(t *testing.T) {
 	server.InsertBar(center, model.Bar{Name: "Cellar One", IsHidden: true})
 	alex.Post("/bars", openapi.BarInput{Name: "Cellar Two", Kind: openapi.BarKindBar, Lat: center.Lat, Lon: center.Lon}).RequireSuccess()
 
-	assert.Len(t, search(alex, "cellar", &center), 1)
-	assert.Empty(t, search(server.SignIn("mia"), "cellar", &center))
+	assert.Len(t, searchPlaces(alex, "cellar", &center), 1)
+	assert.Empty(t, searchPlaces(server.SignIn("mia"), "cellar", &center))
 }
 
 func TestShortAlternateNameRanksBelowPrefixMatches(t *testing.T) {
 	server := servertest.New(t)
 	servertest.LoadTowns(t, server.DB, "Hanfeng", "Kaisheim")
 
-	assert.Equal(t, "Kaisheim, DE", describeFirst(search(server.SignIn("alex"), "kai", &center)))
+	assert.Equal(t, "Kaisheim, DE", describeFirst(searchPlaces(server.SignIn("alex"), "kai", &center)))
 }

@@ -13,7 +13,7 @@ import (
 	"hopline/internal/servertest"
 )
 
-func (r raceFixture) guess(user servertest.User, name string) servertest.Response {
+func (r raceFixture) sendGuess(user servertest.User, name string) servertest.Response {
 	return user.Post(r.GetPath("/guesses"), openapi.GuessInput{Name: name})
 }
 
@@ -34,15 +34,15 @@ func TestSolvingRevealsTheStopToTheTeamWithoutAdvancing(t *testing.T) {
 	race := startRace(t)
 	race.VisitStops(race.mia, 0)
 
-	assert.Equal(t, openapi.GuessResult{}, servertest.Decode[openapi.GuessResult](race.guess(race.jon, "Ateljée Bar")))
-	result := servertest.Decode[openapi.GuessResult](race.guess(race.jon, "kings hed"))
+	assert.Equal(t, openapi.GuessResult{}, servertest.Decode[openapi.GuessResult](race.sendGuess(race.jon, "Ateljée Bar")))
+	result := servertest.Decode[openapi.GuessResult](race.sendGuess(race.jon, "kings hed"))
 
 	require.True(t, result.IsCorrect)
 	assert.Equal(t, "The King's Head", result.Bar.Name)
 	assert.Equal(t, &race.Bars[1].ID, race.GetView(race.mia).Stops[1].BarID)
 	assert.True(t, race.GetView(race.sam).Stops[1].IsHidden)
 	assert.Equal(t, 1, race.getTeam(owls).Progress)
-	race.guess(race.mia, "Ateljée Bar").RequireError(http.StatusConflict, "nothing_hidden")
+	race.sendGuess(race.mia, "Ateljée Bar").RequireError(http.StatusConflict, "nothing_hidden")
 }
 
 func TestTeamSharesFiveGuessesAMinuteWithItsMisses(t *testing.T) {
@@ -50,17 +50,17 @@ func TestTeamSharesFiveGuessesAMinuteWithItsMisses(t *testing.T) {
 	race.VisitStops(race.sam, 0)
 	race.VisitStops(race.mia, 0)
 	for range 3 {
-		race.guess(race.mia, "wrong").RequireSuccess()
+		race.sendGuess(race.mia, "wrong").RequireSuccess()
 	}
 	for range 2 {
 		race.CheckInHere(race.jon, race.Bars[2].Point()).RequireError(http.StatusConflict, "wrong_location")
 	}
 
-	race.guess(race.jon, "kings head").RequireError(http.StatusTooManyRequests, "rate_limited")
+	race.sendGuess(race.jon, "kings head").RequireError(http.StatusTooManyRequests, "rate_limited")
 	race.CheckInHere(race.mia, race.Bars[1].Point()).RequireError(http.StatusTooManyRequests, "rate_limited")
-	race.guess(race.sam, "wrong").RequireSuccess()
+	race.sendGuess(race.sam, "wrong").RequireSuccess()
 	race.server.Clock.Advance(time.Minute)
-	race.guess(race.jon, "kings head").RequireSuccess()
+	race.sendGuess(race.jon, "kings head").RequireSuccess()
 }
 
 func TestMissAtAHiddenStopGivesNoDistance(t *testing.T) {
@@ -101,5 +101,5 @@ func TestRevealShowsOneTeamItsStopAndTellsEveryone(t *testing.T) {
 func TestOrganiserWithoutATeamCannotGuess(t *testing.T) {
 	race := startRace(t)
 
-	race.guess(race.alex, "kings head").RequireError(http.StatusForbidden, "not_racing")
+	race.sendGuess(race.alex, "kings head").RequireError(http.StatusForbidden, "not_racing")
 }

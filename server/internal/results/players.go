@@ -2,7 +2,6 @@ package results
 
 import (
 	"cmp"
-	"slices"
 
 	"github.com/google/uuid"
 
@@ -10,6 +9,7 @@ import (
 	"hopline/internal/model"
 	"hopline/internal/openapi"
 	"hopline/internal/points"
+	"hopline/internal/ranking"
 	"hopline/internal/rules"
 )
 
@@ -71,11 +71,7 @@ func rankByActivity(players []openapi.PlayerResult) {
 	getValue := func(player openapi.PlayerResult) int {
 		return player.CheckInCount*points.GetValue(model.ReasonCheckIn) + player.ChallengeCount*points.GetValue(model.ReasonChallenge)
 	}
-	slices.SortStableFunc(players, func(a, b openapi.PlayerResult) int { return cmp.Compare(getValue(b), getValue(a)) })
-	for index := range players {
-		players[index].Rank = index + 1
-		if index > 0 && getValue(players[index-1]) == getValue(players[index]) {
-			players[index].Rank = players[index-1].Rank
-		}
-	}
+	ranking.AssignRanks(players,
+		func(a, b openapi.PlayerResult) int { return cmp.Compare(getValue(b), getValue(a)) },
+		func(player *openapi.PlayerResult, rank int) { player.Rank = rank })
 }

@@ -12,7 +12,6 @@ import (
 	"hopline/internal/apperror"
 	"hopline/internal/bar"
 	"hopline/internal/clock"
-	"hopline/internal/geo"
 	"hopline/internal/model"
 	"hopline/internal/openapi"
 	"hopline/internal/routing"
@@ -55,7 +54,7 @@ func (s *Service) Compute(ctx context.Context, viewerID uuid.UUID, input openapi
 	}
 
 	if input.Shorten != nil && *input.Shorten {
-		distancesM, err := s.Router.ComputeDistanceMatrix(ctx, ListPoints(bars))
+		distancesM, err := s.Router.ComputeDistanceMatrix(ctx, bar.ListPoints(bars))
 		if err != nil {
 			return openapi.Route{}, err
 		}
@@ -66,7 +65,7 @@ func (s *Service) Compute(ctx context.Context, viewerID uuid.UUID, input openapi
 		}
 	}
 
-	walk, err := s.Router.FindRoute(ctx, ListPoints(bars))
+	walk, err := s.Router.FindRoute(ctx, bar.ListPoints(bars))
 	if err != nil {
 		return openapi.Route{}, err
 	}
@@ -104,15 +103,6 @@ func (s *Service) loadBars(ctx context.Context, viewerID uuid.UUID, barIDs []str
 		}
 	}
 	return bars, err
-}
-
-// ListPoints returns the position of each bar.
-func ListPoints(bars []model.Bar) []geo.Point {
-	points := make([]geo.Point, len(bars))
-	for index := range bars {
-		points[index] = bars[index].Point()
-	}
-	return points
 }
 
 func computeSchedule(startAt time.Time, bars []model.Bar, minutes []int, legs []routing.Leg) []openapi.ScheduledStop {

@@ -5,13 +5,8 @@ import (
 	"strings"
 	"unicode/utf8"
 
-	"github.com/agnivade/levenshtein"
-
 	"hopline/internal/textnorm"
 )
-
-// minLengthForTypo is the length of a name, in characters, from which one typo is allowed.
-const minLengthForTypo = 6
 
 var leadingArticles = []string{
 	"the", "a", "an", "der", "die", "das", "le", "la", "les", "l", "el", "los", "las", "il", "lo", "de", "het", "o", "os",
@@ -21,18 +16,18 @@ var leadingArticles = []string{
 var elisionReplacer = strings.NewReplacer("l'", "l ", "l’", "l ", "L'", "l ", "L’", "l ")
 
 // MatchesBarName reports whether guess names the bar. It ignores case, accents, punctuation,
-// spacing and a leading article, and allows one typo in a name of minLengthForTypo or more.
+// spacing and a leading article, and allows one typo in a name of textnorm.MinLengthForTypo or more.
 func MatchesBarName(guess, barName string) bool {
 	names, guesses := listSpellings(barName), listSpellings(guess)
 	if len(names) == 0 {
 		return strings.TrimSpace(guess) == strings.TrimSpace(barName)
 	}
 	isTypoAllowed := !slices.ContainsFunc(names, func(name string) bool {
-		return utf8.RuneCountInString(name) < minLengthForTypo
+		return utf8.RuneCountInString(name) < textnorm.MinLengthForTypo
 	})
 	for _, name := range names {
 		for _, candidate := range guesses {
-			if candidate == name || (isTypoAllowed && isOneTypoApart(candidate, name)) {
+			if candidate == name || (isTypoAllowed && textnorm.IsOneTypoApart(candidate, name)) {
 				return true
 			}
 		}
@@ -55,20 +50,4 @@ func listSpellings(text string) []string {
 		}
 	}
 	return spellings
-}
-
-// isOneTypoApart allows one inserted, missing or wrong character, or two adjacent ones swapped.
-func isOneTypoApart(a, b string) bool {
-	if levenshtein.ComputeDistance(a, b) == 1 {
-		return true
-	}
-	characters := []rune(a)
-	for index := 1; index < len(characters); index++ {
-		swapped := slices.Clone(characters)
-		swapped[index-1], swapped[index] = swapped[index], swapped[index-1]
-		if string(swapped) == b {
-			return true
-		}
-	}
-	return false
 }

@@ -2,12 +2,12 @@ package rules
 
 import (
 	"cmp"
-	"slices"
 
 	"github.com/google/uuid"
 
 	"hopline/internal/apperror"
 	"hopline/internal/model"
+	"hopline/internal/ranking"
 )
 
 // Constants of pub golf.
@@ -53,13 +53,9 @@ func RankGolfers(crawl *model.Crawl) []GolfStanding {
 			standings = append(standings, scoreGolfer(crawl, participant, entries[participant.ID]))
 		}
 	}
-	slices.SortStableFunc(standings, func(a, b GolfStanding) int { return cmp.Compare(a.Score, b.Score) })
-	for index := range standings {
-		standings[index].Rank = index + 1
-		if index > 0 && standings[index-1].Score == standings[index].Score {
-			standings[index].Rank = standings[index-1].Rank
-		}
-	}
+	ranking.AssignRanks(standings,
+		func(a, b GolfStanding) int { return cmp.Compare(a.Score, b.Score) },
+		func(standing *GolfStanding, rank int) { standing.Rank = rank })
 	return standings
 }
 

@@ -8,6 +8,7 @@ import (
 	"github.com/google/uuid"
 
 	"hopline/internal/model"
+	"hopline/internal/ranking"
 )
 
 // TeamStanding is a team's derived state in a race.
@@ -79,13 +80,7 @@ func RankTeams(crawl *model.Crawl) []TeamStanding {
 	for index := range crawl.Teams {
 		standings[index] = GetTeamStanding(crawl, &crawl.Teams[index])
 	}
-	slices.SortStableFunc(standings, compareStandings)
-	for index := range standings {
-		standings[index].Rank = index + 1
-		if index > 0 && compareStandings(standings[index-1], standings[index]) == 0 {
-			standings[index].Rank = standings[index-1].Rank
-		}
-	}
+	ranking.AssignRanks(standings, compareStandings, func(standing *TeamStanding, rank int) { standing.Rank = rank })
 	return standings
 }
 

@@ -80,10 +80,10 @@ func (f *Filter) addRace(crawl *model.Crawl, visibility rules.Visibility) {
 	}
 }
 
-// CheckInCondition returns a condition that holds for the rows of check_ins that the viewer may
+// MatchCheckIns returns a condition that holds for the rows of check_ins that the viewer may
 // see. Earlier check-ins at a hidden bar stay visible, because their absence would betray it.
 // table is the table's name or alias; it is interpolated into SQL and must be a constant.
-func (f Filter) CheckInCondition(table string) clause.Expr {
+func (f Filter) MatchCheckIns(table string) clause.Expr {
 	condition := gorm.Expr("TRUE")
 	for _, race := range f.liveRaces {
 		condition = gorm.Expr(
@@ -93,9 +93,9 @@ func (f Filter) CheckInCondition(table string) clause.Expr {
 	return condition
 }
 
-// PhotoCondition is CheckInCondition for the rows of photos. It tests bar_id too, because dropping
+// MatchPhotos is MatchCheckIns for the rows of photos. It tests bar_id too, because dropping
 // a stop clears stop_id.
-func (f Filter) PhotoCondition(table string) clause.Expr {
+func (f Filter) MatchPhotos(table string) clause.Expr {
 	condition := gorm.Expr("TRUE")
 	for _, race := range f.liveRaces {
 		condition = gorm.Expr(
