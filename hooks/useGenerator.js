@@ -1,12 +1,10 @@
-import { randomUUID } from 'expo-crypto';
-import { useRef } from 'react';
-
 import { listBars } from '../api/bars';
 import { generateCrawl } from '../api/generator';
 import { getServerTime } from '../api/serverClock';
 import { MAX_STOP_COUNT, MIN_STOP_COUNT, SECONDS_PER_STOP, VIBES } from '../constants/vibes';
 import { selectCandidates } from '../utils/generatorCandidates';
 import { useCrawlMutation } from './useCrawls';
+import { useIdempotentRequest } from './useIdempotentRequest';
 
 const NEAR_RADIUS_M = 1500;
 const FAR_RADIUS_M = 5000;
@@ -33,17 +31,12 @@ async function loadCandidates({ vibe, stopCount, startAt, lat, lon }) {
 
 /** A mutation of a GeneratorInput without `bars`, which it chooses. It resolves to the crawl. */
 export function useGenerateCrawl() {
-  // Sending the same request again after a lost reply must not create a second crawl.
-  const lastAttempt = useRef(null);
+  const sendRequest = useIdempotentRequest();
   return useCrawlMutation(async (request) => {
-    const serializedRequest = JSON.stringify(request);
-    if (lastAttempt.current?.serializedRequest !== serializedRequest) {
-      lastAttempt.current = { serializedRequest, idempotencyKey: randomUUID() };
-    }
     const bars = await loadCandidates(request);
-    const crawl = await generateCrawl({ ...request, bars }, lastAttempt.current.idempotencyKey);
-    lastAttempt.current = null;
-    return crawl;
+    return sendRequest(request, (idempotencyKey) =>
+      generateCrawl({ ...request, bars }, idempotencyKey),
+    );
   });
 }
 

@@ -6,7 +6,7 @@ import Banner from '../components/Banner';
 import ChoiceChips from '../components/bars/ChoiceChips';
 import PinPicker from '../components/bars/PinPicker';
 import Button from '../components/Button';
-import ConfirmSheet from '../components/ConfirmSheet';
+import DiscardSheet from '../components/DiscardSheet';
 import Header from '../components/Header';
 import Screen from '../components/Screen';
 import Text from '../components/Text';
@@ -90,15 +90,11 @@ export default function AddBarScreen({ navigation, route }) {
         You and your crawls can use it right away. Everyone sees it once two other people have
         checked in there.
       </Text>
-      <ConfirmSheet
-        visible={discardPrompt.isPrompting}
+      <DiscardSheet
+        prompt={discardPrompt}
         title="Discard this bar?"
         message="It hasn't been added yet."
         confirmLabel="Discard"
-        cancelLabel="Keep editing"
-        destructive
-        onConfirm={discardPrompt.confirmLeave}
-        onClose={discardPrompt.cancelLeave}
       />
     </Screen>
   );

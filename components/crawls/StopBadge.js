@@ -1,3 +1,4 @@
+import Check from 'lucide-react-native/icons/check';
 import { StyleSheet, View } from 'react-native';
 
 import { colors, radius } from '../../styles';
@@ -5,13 +6,22 @@ import Text from '../Text';
 
 export const STOP_BADGE_SIZE = 28;
 
-/** A stop's number as the map draws it, or "?" when the stop is hidden. */
-export default function StopBadge({ number, isHidden = false }) {
+/**
+ * A stop's number, or "?" when it is hidden. In a live crawl `status` is done (a tick), current or
+ * upcoming (muted).
+ */
+export default function StopBadge({ number, isHidden = false, status, style }) {
+  const isMuted = status ? status !== 'current' : isHidden;
+  const isDone = status === 'done';
   return (
-    <View aria-hidden style={[styles.badge, isHidden && styles.hidden]}>
-      <Text variant="captionStrong" muted={isHidden} allowFontScaling={false}>
-        {isHidden ? '?' : number}
-      </Text>
+    <View aria-hidden style={[styles.badge, isMuted && styles.muted, isDone && styles.done, style]}>
+      {isDone ? (
+        <Check size={15} strokeWidth={3} color={colors.textInverse} />
+      ) : (
+        <Text variant="captionStrong" muted={isMuted} allowFontScaling={false}>
+          {isHidden ? '?' : number}
+        </Text>
+      )}
     </View>
   );
 }
@@ -27,5 +37,6 @@ const styles = StyleSheet.create({
     borderColor: colors.text,
     backgroundColor: colors.primary,
   },
-  hidden: { borderColor: colors.borderStrong, backgroundColor: colors.surfaceRaised },
+  muted: { borderColor: colors.borderStrong, backgroundColor: colors.surfaceRaised },
+  done: { borderColor: colors.success, backgroundColor: colors.success },
 });

@@ -12,7 +12,6 @@ import BarRow from '../bars/BarRow';
 import Chip from '../Chip';
 import ErrorState from '../ErrorState';
 import LocationNotice from '../location/LocationNotice';
-import SyncBanner from '../offline/SyncBanner';
 import SkeletonRows from '../SkeletonRows';
 import StaleDataBanner from '../StaleDataBanner';
 import Text from '../Text';
@@ -97,7 +96,6 @@ export default function BarListSheet({
         contentContainerStyle={styles.list}
         ListHeaderComponent={
           <View style={styles.notices}>
-            <SyncBanner />
             {hasResult && <StaleDataBanner query={query} />}
             {hasLocationNotice && <LocationNotice />}
           </View>

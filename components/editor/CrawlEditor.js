@@ -17,6 +17,7 @@ import CrawlMenu from '../crawls/CrawlMenu';
 import Itinerary from '../crawls/Itinerary';
 import RouteArtwork from '../crawls/RouteArtwork';
 import TimeZoneNote from '../crawls/TimeZoneNote';
+import DiscardSheet from '../DiscardSheet';
 import InviteSheet from '../members/InviteSheet';
 import TeamAssignmentSheet from '../members/TeamAssignmentSheet';
 import EditorFooter from './EditorFooter';
@@ -193,16 +194,7 @@ export default function CrawlEditor({ crawlQuery, firstBar }) {
         onConfirm={handleRegenerate}
         onClose={closeSheet}
       />
-      <ConfirmSheet
-        visible={discardPrompt.isPrompting}
-        title="Discard your changes?"
-        message="They have not been saved."
-        confirmLabel="Discard changes"
-        cancelLabel="Keep editing"
-        destructive
-        onConfirm={discardPrompt.confirmLeave}
-        onClose={discardPrompt.cancelLeave}
-      />
+      <DiscardSheet prompt={discardPrompt} />
     </EditorLayout>
   );
 }
