@@ -2,7 +2,6 @@ package place
 
 import (
 	"fmt"
-	"math"
 	"strings"
 
 	"github.com/google/uuid"
@@ -58,12 +57,14 @@ const placePrefixSQL = `
 	FROM place_names
 	WHERE search_name >= @name AND search_name < @name_end AND (is_primary OR search_name = @name OR @allows_alternate_prefix)`
 
+// placeTypoSQL is skipped for a prefix of @name_limit names, which is no typo and has the widest ranges to scan.
 const placeTypoSQL = `
 	UNION ALL
 	SELECT place_id, population, lat, lon, -1 FROM place_names
 	WHERE (search_name >= @head AND search_name < @head_end
 			OR reverse(search_name) >= @reversed_tail AND reverse(search_name) < @reversed_tail_end
 			OR search_name = @swapped)
+		AND NOT EXISTS (SELECT FROM place_names WHERE search_name >= @name AND search_name < @name_end OFFSET @name_limit - 1)
 		AND abs(length(search_name) - @length) <= 1
 		AND search_name LIKE ANY (string_to_array(@patterns, '|'))`
 
@@ -109,7 +110,7 @@ func loadMatches(db *gorm.DB, viewerID uuid.UUID, query searchQuery, origin *geo
 	if origin != nil {
 		barSQL += fmt.Sprintf(localBarSQL, barTypoSQL)
 		values["lat"], values["lon"], values["is_local"] = origin.Lat, origin.Lon, bar.MatchNear(localBarRadiusM, *origin)
-		values["lon_scale"] = math.Cos(origin.Lat * math.Pi / 180)
+		values["lon_scale"] = geo.LonScale(origin.Lat)
 		// Scripts without spaces, such as Japanese, have no word starts to match.
 		values["word_prefix"] = "% " + name + "%"
 		if len(name) >= 3*len(query.name) {
