@@ -80,6 +80,7 @@ CREATE TABLE participants (
 );
 CREATE INDEX participants_user_idx ON participants (user_id, status) INCLUDE (crawl_id);
 CREATE INDEX participants_finished_idx ON participants (user_id, finished_at DESC, crawl_id DESC) WHERE finished_at IS NOT NULL;
+CREATE INDEX participants_unfinished_idx ON participants (user_id) INCLUDE (crawl_id) WHERE finished_at IS NULL;
 CREATE INDEX participants_team_idx ON participants (team_id) WHERE team_id IS NOT NULL;
 
 CREATE TABLE check_ins (
@@ -159,7 +160,8 @@ CREATE TABLE challenge_completions (
 CREATE INDEX challenge_completions_crawl_idx ON challenge_completions (crawl_id);
 CREATE INDEX challenge_completions_participant_idx ON challenge_completions (participant_id);
 
-CREATE TABLE positions (
+-- Unlogged: each phone resends its position, so it need not survive a crash, and it stays out of WAL archives.
+CREATE UNLOGGED TABLE positions (
     crawl_id    uuid             NOT NULL REFERENCES crawls ON DELETE CASCADE,
     user_id     uuid             NOT NULL REFERENCES users ON DELETE CASCADE,
     lat         double precision NOT NULL CHECK (lat BETWEEN -90 AND 90),

@@ -32,12 +32,12 @@ type liveRace struct {
 	rivalUserIDs  []uuid.UUID
 }
 
-// raceIDsSQL selects the viewer's unfinished races and the live races of their friends.
+// raceIDsSQL selects the viewer's unfinished races and the live races of their friends. The
+// condition on participants.finished_at keeps the work independent of how many crawls they have finished.
 const raceIDsSQL = `
-	SELECT crawl_id FROM participants WHERE user_id = ? AND NOT is_route_author
-	UNION
-	SELECT crawl_id FROM participants JOIN crawls ON crawls.id = crawl_id
-	WHERE mode = 'race' AND state = 'live' AND user_id IN (?)`
+	SELECT crawls.id FROM participants JOIN crawls ON crawls.id = crawl_id
+	WHERE user_id = ANY (ARRAY(?)) AND participants.finished_at IS NULL AND mode = 'race'
+		AND (state = 'live' OR (state <> 'finished' AND user_id = ?))`
 
 // LoadFilter returns the filter of viewerID at now. It costs one query while neither the viewer nor
 // a friend is in an unfinished race. Anyone can still join a live race, so a user who is not in it
@@ -45,8 +45,7 @@ const raceIDsSQL = `
 func LoadFilter(db *gorm.DB, viewerID uuid.UUID, now time.Time) (Filter, error) {
 	var crawls []model.Crawl
 	err := db.Scopes(crawlstore.PreloadProgress).
-		Where("id IN ("+raceIDsSQL+")", viewerID, friend.SelectFriendIDs(viewerID)).
-		Where("mode = 'race' AND state <> 'finished'").
+		Where("id IN ("+raceIDsSQL+")", friend.SelectSelfAndFriendIDs(viewerID), viewerID).
 		Find(&crawls).Error
 	if err != nil {
 		return Filter{}, fmt.Errorf("load the unfinished races of user %s: %w", viewerID, err)
