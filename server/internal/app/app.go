@@ -16,6 +16,7 @@ import (
 	"hopline/internal/appleauth"
 	"hopline/internal/clock"
 	"hopline/internal/config"
+	"hopline/internal/crawlstore"
 	"hopline/internal/httpserver"
 	"hopline/internal/jobs"
 	"hopline/internal/mail"
@@ -24,6 +25,7 @@ import (
 	"hopline/internal/openapi"
 	"hopline/internal/outbox"
 	"hopline/internal/session"
+	"hopline/internal/usersummary"
 )
 
 // Dependencies are the services that an entry point hands in.
@@ -48,6 +50,8 @@ type App struct {
 	Jobs     []jobs.Job
 
 	signer         media.Signer
+	users          usersummary.Builder
+	crawls         crawlstore.Store
 	metrics        *httpserver.Metrics
 	outboxHandlers map[string]outbox.Handler
 }
@@ -68,9 +72,11 @@ func New(settings config.Server, dependencies Dependencies) (*App, error) {
 		API:            &api.Server{DB: dependencies.DB},
 		Sessions:       &session.Service{DB: dependencies.DB, Clock: dependencies.Clock, Secret: secret},
 		signer:         media.Signer{PublicURL: settings.PublicURL, Secret: secret, Clock: dependencies.Clock},
+		crawls:         crawlstore.Store{DB: dependencies.DB, Clock: dependencies.Clock},
 		metrics:        httpserver.NewMetrics(pool),
 		outboxHandlers: map[string]outbox.Handler{},
 	}
+	a.users = usersummary.Builder{Signer: a.signer}
 	a.Router, err = httpserver.NewRouter(httpserver.Options{
 		Clock:          a.Clock,
 		Logger:         a.Logger,

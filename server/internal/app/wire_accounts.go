@@ -2,7 +2,6 @@ package app
 
 import (
 	"hopline/internal/account"
-	"hopline/internal/crawlstore"
 	"hopline/internal/dataexport"
 	"hopline/internal/feed"
 	"hopline/internal/friend"
@@ -11,16 +10,14 @@ import (
 	"hopline/internal/notification"
 	"hopline/internal/pages"
 	"hopline/internal/report"
-	"hopline/internal/usersummary"
 )
 
 func (a *App) wireAccounts() {
-	users := usersummary.Builder{Signer: a.signer}
 	a.API.Accounts = &account.Service{
-		DB: a.DB, Clock: a.Clock, Mail: a.MailSender, Sessions: a.Sessions, Users: users,
+		DB: a.DB, Clock: a.Clock, Mail: a.MailSender, Sessions: a.Sessions, Users: a.users,
 		Apple: a.AppleVerifier, Secret: []byte(a.Settings.Secret),
 	}
-	a.API.Notifications = &notification.Service{DB: a.DB, Clock: a.Clock, Users: users}
+	a.API.Notifications = &notification.Service{DB: a.DB, Clock: a.Clock, Users: a.users}
 
 	a.outboxHandlers[account.RevokeAppleTokenTask] = a.API.Accounts.RevokeAppleToken
 	a.addJob("expire-email-codes", expiryInterval, a.API.Accounts.DeleteExpired)
@@ -29,12 +26,10 @@ func (a *App) wireAccounts() {
 
 // wireActivity runs last, so it can use every other service.
 func (a *App) wireActivity() {
-	users := usersummary.Builder{Signer: a.signer}
-	crawls := crawlstore.Store{DB: a.DB, Clock: a.Clock}
-	a.API.Friends = &friend.Service{DB: a.DB, Clock: a.Clock, Crawls: crawls, Users: users}
-	a.API.Feed = &feed.Service{DB: a.DB, Clock: a.Clock, Crawls: crawls, Users: users, Photos: a.API.Photos}
-	a.API.History = &history.Service{DB: a.DB, Crawls: crawls}
-	a.API.Leaderboard = &leaderboard.Service{DB: a.DB, Clock: a.Clock, Users: users}
+	a.API.Friends = &friend.Service{DB: a.DB, Clock: a.Clock, Crawls: a.crawls, Users: a.users}
+	a.API.Feed = &feed.Service{DB: a.DB, Clock: a.Clock, Crawls: a.crawls, Users: a.users, Photos: a.API.Photos}
+	a.API.History = &history.Service{DB: a.DB, Crawls: a.crawls}
+	a.API.Leaderboard = &leaderboard.Service{DB: a.DB, Clock: a.Clock, Users: a.users}
 	a.API.Exports = &dataexport.Service{DB: a.DB, Clock: a.Clock, Accounts: a.API.Accounts, Photos: a.API.Photos}
 	a.API.Reports = &report.Service{DB: a.DB, Clock: a.Clock}
 

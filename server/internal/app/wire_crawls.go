@@ -6,28 +6,25 @@ import (
 	"hopline/internal/challenge"
 	"hopline/internal/checkin"
 	"hopline/internal/crawl"
-	"hopline/internal/crawlstore"
 	"hopline/internal/crawlview"
 	"hopline/internal/golf"
 	"hopline/internal/live"
 	"hopline/internal/membership"
 	"hopline/internal/race"
 	"hopline/internal/results"
-	"hopline/internal/usersummary"
 )
 
 func (a *App) wireCrawls() {
-	store := crawlstore.Store{DB: a.DB, Clock: a.Clock}
-	views := crawlview.Builder{Clock: a.Clock, Users: usersummary.Builder{Signer: a.signer}, PublicURL: a.Settings.PublicURL}
-	a.API.Crawls = &crawl.Service{Store: store, Views: views, Router: a.API.Routes.Router}
-	a.API.Memberships = &membership.Service{Store: store, Views: views}
-	a.API.CheckIns = &checkin.Service{Store: store}
-	a.API.Live = live.NewService(store, views)
-	a.API.Races = &race.Service{Store: store}
-	a.API.Golf = &golf.Service{Store: store}
-	a.API.Challenges = &challenge.Service{Store: store}
-	a.API.Results = &results.Service{Store: store, Views: views}
+	views := crawlview.Builder{Clock: a.Clock, Users: a.users, PublicURL: a.Settings.PublicURL}
+	a.API.Crawls = &crawl.Service{Store: a.crawls, Views: views, Router: a.API.Routes.Router}
+	a.API.Memberships = &membership.Service{Store: a.crawls, Views: views}
+	a.API.CheckIns = &checkin.Service{Store: a.crawls}
+	a.API.Live = live.NewService(a.crawls, views)
+	a.API.Races = &race.Service{Store: a.crawls}
+	a.API.Golf = &golf.Service{Store: a.crawls}
+	a.API.Challenges = &challenge.Service{Store: a.crawls}
+	a.API.Results = &results.Service{Store: a.crawls, Views: views}
 
-	a.addJob("finish_overdue_crawls", time.Minute, store.FinishOverdue)
-	a.addJob("delete_expired_positions", 5*time.Minute, a.API.Live.DeleteExpiredPositions)
+	a.addJob("finish-overdue-crawls", time.Minute, a.crawls.FinishOverdue)
+	a.addJob("expire-positions", 5*time.Minute, a.API.Live.DeleteExpiredPositions)
 }

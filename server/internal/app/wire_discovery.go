@@ -6,11 +6,10 @@ import (
 	"hopline/internal/generator"
 	"hopline/internal/place"
 	"hopline/internal/route"
-	"hopline/internal/usersummary"
 )
 
 func (a *App) wireDiscovery() {
-	a.API.Bars = &bar.Service{DB: a.DB, Clock: a.Clock, Users: usersummary.Builder{Signer: a.signer}}
+	a.API.Bars = &bar.Service{DB: a.DB, Clock: a.Clock, Users: a.users}
 	a.API.Clues = &clue.Service{DB: a.DB, Clock: a.Clock}
 	a.API.Places = &place.Service{DB: a.DB, Clock: a.Clock}
 	a.API.Routes = route.NewService(a.DB, a.Clock)

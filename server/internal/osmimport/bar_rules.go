@@ -4,7 +4,6 @@ import (
 	"cmp"
 	"slices"
 	"strings"
-	"unicode"
 
 	"github.com/paulmach/osm"
 
@@ -105,8 +104,7 @@ func getName(tags osm.Tags) string {
 
 // getText returns the value of key as one line of valid UTF-8.
 func getText(tags osm.Tags, key string) string {
-	isSeparator := func(character rune) bool { return unicode.IsSpace(character) || unicode.IsControl(character) }
-	return strings.Join(strings.FieldsFunc(strings.ToValidUTF8(tags.Find(key), ""), isSeparator), " ")
+	return textnorm.CleanLine(tags.Find(key))
 }
 
 func getOptionalText(text string) *string {
