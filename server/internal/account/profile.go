@@ -8,6 +8,7 @@ import (
 
 	"github.com/google/uuid"
 	"github.com/oapi-codegen/runtime/types"
+	"golang.org/x/text/unicode/norm"
 	"gorm.io/gorm"
 	"gorm.io/gorm/clause"
 
@@ -97,7 +98,7 @@ func applyUpdate(user *model.User, input openapi.MeUpdate) error {
 }
 
 func parseDisplayName(input string) (string, error) {
-	name := textnorm.CleanLine(input)
+	name := textnorm.CleanLine(norm.NFC.String(input))
 	if name == "" || utf8.RuneCountInString(name) > maxDisplayNameLength {
 		return "", apperror.Invalid("invalid_display_name", "A display name has 1 to 40 characters.")
 	}

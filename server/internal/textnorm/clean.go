@@ -7,10 +7,11 @@ import (
 	"golang.org/x/text/unicode/norm"
 )
 
-// CleanLine returns text as one line in NFC, with each run of white space and control characters
-// replaced by one space. The result is empty when text has no visible character.
+// CleanLine returns text as one line, with each run of white space and control characters
+// replaced by one space. The result is empty when text has no visible character. It is never
+// longer than text, so a length limit checked earlier still holds.
 func CleanLine(text string) string {
-	line := strings.Join(strings.FieldsFunc(norm.NFC.String(strings.ToValidUTF8(text, "")), isSeparator), " ")
+	line := strings.Join(strings.FieldsFunc(strings.ToValidUTF8(text, ""), isSeparator), " ")
 	if !strings.ContainsFunc(line, isVisible) {
 		return ""
 	}
