@@ -43,6 +43,10 @@ CREATE TABLE stops (
     leg_duration_s  integer NOT NULL,
     leg_geometry    text    NOT NULL,
     leg_is_estimate boolean NOT NULL,
+    -- The stop's bar until replaced_at, at which a check-in that was queued meanwhile still counts.
+    previous_bar_id text REFERENCES bars,
+    replaced_at     timestamptz,
+    CHECK ((previous_bar_id IS NULL) = (replaced_at IS NULL)),
     UNIQUE (crawl_id, position) DEFERRABLE INITIALLY DEFERRED,
     UNIQUE (crawl_id, bar_id) DEFERRABLE INITIALLY DEFERRED
 );

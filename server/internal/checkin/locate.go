@@ -1,6 +1,7 @@
 package checkin
 
 import (
+	"cmp"
 	"context"
 
 	"hopline/internal/apperror"
@@ -28,7 +29,7 @@ func (s *Service) locateStopBar(ctx context.Context, request tap) (*model.Bar, e
 		return nil, err
 	}
 	currentStop := &crawl.Stops[min(len(rules.GetOwnProgress(crawl, member)), len(crawl.Stops)-1)]
-	stop := findNearestInRange(rules.ListOpenStops(crawl, member), request.position)
+	stop, stopBar := findNearestInRange(rules.ListOpenStops(crawl, member), request)
 
 	if rules.GetVisibility(crawl, member).IsStopHidden(currentStop.Position) && (stop == nil || stop == currentStop) {
 		if !rules.IsRacing(member) {
@@ -42,12 +43,9 @@ func (s *Service) locateStopBar(ctx context.Context, request tap) (*model.Bar, e
 		}
 	}
 	if stop == nil {
-		stop = findNearestInRange(listOrdinaryStops(crawl, currentStop), request.position)
+		_, stopBar = findNearestInRange(listOrdinaryStops(crawl, currentStop), request)
 	}
-	if stop == nil {
-		return currentStop.Bar, nil
-	}
-	return stop.Bar, nil
+	return cmp.Or(stopBar, currentStop.Bar), nil
 }
 
 // listOrdinaryStops returns the stops at which a tap that counts for no stop is an ordinary check-in:
@@ -64,13 +62,15 @@ func listOrdinaryStops(crawl *model.Crawl, currentStop *model.Stop) []*model.Sto
 	return stops
 }
 
-func findNearestInRange(stops []*model.Stop, position geo.Point) *model.Stop {
-	var nearest *model.Stop
+// findNearestInRange returns the nearest of stops within check-in range of the tap and its bar, or nil twice.
+func findNearestInRange(stops []*model.Stop, request tap) (nearestStop *model.Stop, nearestBar *model.Bar) {
 	nearestDistanceM := float64(rules.MaxCheckInDistanceM)
 	for _, stop := range stops {
-		if distanceM := geo.DistanceM(position, stop.Bar.Point()); distanceM <= nearestDistanceM {
-			nearest, nearestDistanceM = stop, distanceM
+		for _, stopBar := range rules.ListBarsAt(stop, request.occurredAt) {
+			if distanceM := geo.DistanceM(request.position, stopBar.Point()); distanceM <= nearestDistanceM {
+				nearestStop, nearestBar, nearestDistanceM = stop, stopBar, distanceM
+			}
 		}
 	}
-	return nearest
+	return nearestStop, nearestBar
 }

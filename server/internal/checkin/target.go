@@ -58,7 +58,7 @@ func listCandidateCrawlIDs(tx *gorm.DB, request tap, targetBar *model.Bar) ([]uu
 		Where("id IN (?)", crawlstore.SelectCrawlIDs(request.userID, model.StatusJoined)).
 		Where("state = 'live' OR finished_at > ?", request.occurredAt).
 		Where("started_at < ?", request.occurredAt.Add(rules.Cooldown)).
-		Where("EXISTS (SELECT FROM stops WHERE stops.crawl_id = crawls.id AND stops.bar_id = ?)", targetBar.ID).
+		Where("EXISTS (SELECT FROM stops WHERE stops.crawl_id = crawls.id AND ? IN (bar_id, previous_bar_id))", targetBar.ID).
 		Order("started_at DESC, id").Pluck("id", &crawlIDs).Error
 	if err != nil {
 		return nil, fmt.Errorf("list the live crawls of user %s: %w", request.userID, err)
@@ -77,7 +77,7 @@ func evaluateTarget(change crawlstore.Change, request tap, targetBar *model.Bar)
 	if err != nil || !rules.IsInPlay(crawl, request.occurredAt, request.now) {
 		return target{}, err
 	}
-	found := target{Change: change, member: member, stop: rules.FindStopByBar(crawl.Stops, targetBar.ID), visitedAt: request.occurredAt}
+	found := target{Change: change, member: member, stop: rules.FindStopForTap(crawl, targetBar.ID, request.occurredAt), visitedAt: request.occurredAt}
 	found.isOpen = slices.Contains(rules.ListOpenStops(crawl, member), found.stop)
 	if found.isOpen {
 		found.visitedAt = rules.ClampVisitTime(crawl, member, found.stop, request.occurredAt)

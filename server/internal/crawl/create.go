@@ -50,7 +50,7 @@ func (s *Service) Rematch(ctx context.Context, key idempotency.Key, crawlID uuid
 		}
 		draft.Title, draft.Mode, draft.Vibe, draft.IsSurprise = source.Title, source.Mode, source.Vibe, source.IsSurprise
 		for _, stop := range source.Stops {
-			stop.ID, stop.CrawlID = uuid.New(), draft.ID
+			stop.ID, stop.CrawlID, stop.PreviousBarID, stop.ReplacedAt = uuid.New(), draft.ID, nil, nil
 			draft.Stops = append(draft.Stops, stop)
 		}
 		for _, team := range source.Teams {

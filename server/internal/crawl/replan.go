@@ -71,6 +71,9 @@ func (s *Service) ReplaceStopBar(ctx context.Context, userID, crawlID, stopID uu
 		}
 		stops := slices.Clone(crawl.Stops)
 		replaced := &stops[stop.Position]
+		if crawl.State == model.StateLive {
+			replaced.PreviousBarID, replaced.ReplacedAt = &stop.BarID, new(s.Store.Clock.Now())
+		}
 		replaced.BarID, replaced.Bar, replaced.Clue = targetBar.ID, &targetBar, textnorm.CleanLines(getOrDefault(input.Clue, ""))
 		return stops, requireNewBar(crawl.Stops, &targetBar)
 	})

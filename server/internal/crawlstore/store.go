@@ -114,6 +114,7 @@ func Find(db *gorm.DB, crawlID uuid.UUID) (*model.Crawl, error) {
 	var crawls []model.Crawl
 	err := db.Scopes(PreloadProgress, PreloadUsers).
 		Preload("Stops.Bar").
+		Preload("Stops.PreviousBar").
 		Preload("Teams", sortBy("position")).
 		Preload("Sabotages", sortBy("created_at, id")).
 		Preload("GolfScores").

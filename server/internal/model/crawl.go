@@ -79,8 +79,12 @@ type Stop struct {
 	LegDurationS  int
 	LegGeometry   string
 	LegIsEstimate bool
+	// PreviousBarID was the bar until ReplacedAt. Both are nil for a stop that was never replaced.
+	PreviousBarID *string
+	ReplacedAt    *time.Time
 
-	Bar *Bar
+	Bar         *Bar
+	PreviousBar *Bar
 }
 
 // Team is a side in a race. Its progress, freeze and remaining sabotages are derived by package rules.

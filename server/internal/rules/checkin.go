@@ -3,6 +3,7 @@ package rules
 import (
 	"fmt"
 	"math"
+	"slices"
 	"time"
 
 	"hopline/internal/apperror"
@@ -55,6 +56,26 @@ func NewCooldownError(bar *model.Bar, previousAt, now time.Time) error {
 			"You've already checked in at %s. You can check in there again in %s.", bar.Name, formatMinutes(remaining)))
 	}
 	return apperror.Conflict("cooldown", fmt.Sprintf("You had already checked in at %s within 30 minutes of that.", bar.Name))
+}
+
+// ListBarsAt returns the bars at which a tap at occurredAt counts for stop: its bar, and the
+// previous one if the stop was replaced after the tap.
+func ListBarsAt(stop *model.Stop, occurredAt time.Time) []*model.Bar {
+	if stop.ReplacedAt != nil && occurredAt.Before(*stop.ReplacedAt) {
+		return []*model.Bar{stop.Bar, stop.PreviousBar}
+	}
+	return []*model.Bar{stop.Bar}
+}
+
+// FindStopForTap returns the first stop for which ListBarsAt includes barID, or nil.
+func FindStopForTap(crawl *model.Crawl, barID string, occurredAt time.Time) *model.Stop {
+	for index := range crawl.Stops {
+		stop := &crawl.Stops[index]
+		if slices.ContainsFunc(ListBarsAt(stop, occurredAt), func(bar *model.Bar) bool { return bar.ID == barID }) {
+			return stop
+		}
+	}
+	return nil
 }
 
 // ClampVisitTime returns the time of the participant's visit to stop for a tap at occurredAt. It
