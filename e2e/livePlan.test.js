@@ -47,11 +47,11 @@ testFlow('running late warns about a closed bar, and one tap swaps it', async (o
   const phone = await openLiveCrawl(openApp, alex, crawl.bars[0]);
 
   await phone.waitForText(/Running 2\d min late/);
-  await phone.waitForText(`${crawl.bars[2].name} won't be open`);
+  await phone.waitForText(`${crawl.bars.at(-1).name} won't be open`);
   await phone.tap(/^Swap for/);
   await phone.waitForText("won't be open", 'hidden');
 
   const barIds = await listBarIds(alex, crawl);
-  assert.equal(barIds.length, 4);
-  assert.equal(barIds.includes(crawl.bars[2].id), false);
+  assert.equal(barIds.length, crawl.bars.length);
+  assert.equal(barIds.includes(crawl.bars.at(-1).id), false);
 });

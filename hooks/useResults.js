@@ -1,11 +1,10 @@
 import { useIsFocused } from '@react-navigation/native';
 import { useMutation, useQuery } from '@tanstack/react-query';
-import { randomUUID } from 'expo-crypto';
-import { useRef } from 'react';
 
 import { getResults, rematchCrawl } from '../api/play';
 import { useServices } from '../context/ServicesContext';
 import { crawlKeys, useCrawlMutation } from './useCrawls';
+import { useIdempotentRequest } from './useIdempotentRequest';
 
 const PROVISIONAL_INTERVAL_MS = 30_000;
 
@@ -20,15 +19,9 @@ export function useResults(crawlId) {
   });
 }
 
-/** Keeps the idempotency key until a reply arrives, so that a retry creates no second draft. */
 export function useRematch(crawlId) {
-  const idempotencyKey = useRef(null);
-  return useCrawlMutation(async () => {
-    idempotencyKey.current ??= randomUUID();
-    const draft = await rematchCrawl(crawlId, idempotencyKey.current);
-    idempotencyKey.current = null;
-    return draft;
-  });
+  const sendRequest = useIdempotentRequest();
+  return useCrawlMutation(() => sendRequest({ crawlId }, (key) => rematchCrawl(crawlId, key)));
 }
 
 /** Captures the view of `viewRef` as an image and hands it to the share sheet. */

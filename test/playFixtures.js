@@ -99,6 +99,7 @@ export function createRaceState(options = {}) {
     const clue = index <= reachedCount ? `Clue ${order}` : undefined;
     return index < visibleCount ? { ...stop, clue } : { id, order, minutes, clue, isHidden: true };
   });
+  state.stops.slice(visibleCount).forEach((stop) => delete stop.arrivalAt);
   const progress = { sabotageLeft: 2, missingUserIds: [], isCurrentStopHidden: true };
   const teams = [
     { ...progress, teamId: 'owls', progress: reachedCount, ...owls },

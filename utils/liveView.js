@@ -28,6 +28,8 @@ export function buildLiveView(state, userId) {
     ...state,
     userId,
     isOrganiser: crawl.myRole === 'organiser',
+    // An organiser who cannot see the whole route may only drop stops.
+    canChooseBars: crawl.myRole === 'organiser' && !stops.some((stop) => stop.isHidden),
     stops,
     groupStop: findStop(state.groupStopId),
     nextStop: findStop(state.nextStopId),

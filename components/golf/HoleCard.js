@@ -31,7 +31,7 @@ export default function HoleCard({ hole, stops, showsCheckIn = true, children })
           onPress={() => hole.selectStop(stops[index - 1])}
         />
         <View style={styles.titles}>
-          <Text variant="overline" muted align="center">
+          <Text variant="overline" maxFontSizeMultiplier={1.4} muted align="center">
             Hole {index + 1} of {stops.length} · Par {stop.par}
           </Text>
           <Text role="heading" variant="title" align="center" numberOfLines={2}>

@@ -37,11 +37,11 @@ export default function DelayNotice({ live }) {
       <Text role="alert" variant="bodyStrong">
         {closedStop.bar.name} won&apos;t be open for your {formatArrival(closedStop)} visit.
       </Text>
-      {live.isOrganiser ? (
+      {live.canChooseBars ? (
         <ClosedStopActions live={live} stop={closedStop} />
       ) : (
         <Text variant="small" muted>
-          The organiser can swap it for a bar that is open.
+          The organiser can change the plan.
         </Text>
       )}
     </Card>

@@ -17,12 +17,13 @@ import IconButton from '../IconButton';
 import ListRow from '../ListRow';
 import StopNumber from '../live/StopNumber';
 import Sheet from '../Sheet';
+import Text from '../Text';
 import SwapPicker from './SwapPicker';
 
 const getStopName = (stop) => stop.bar?.name ?? `stop ${stop.order}`;
 
 /** The organiser replaces, drops or adds a stop of the live crawl. */
-export default function PlanSheet({ live: { crawl, stops, nextStop }, onClose }) {
+export default function PlanSheet({ live: { crawl, stops, nextStop, canChooseBars }, onClose }) {
   const addStop = useAddStop(crawl.id);
   const replaceStopBar = useReplaceStopBar(crawl.id);
   const { showError } = useToast();
@@ -43,7 +44,7 @@ export default function PlanSheet({ live: { crawl, stops, nextStop }, onClose })
       <BarPickerSheet
         visible
         center={bar}
-        openAt={arrivalAt && Date.parse(arrivalAt) + minutes * 60_000}
+        openAt={Date.parse(arrivalAt) + minutes * 60_000}
         excludeBarIds={listBarIds(stops)}
         onSelect={({ id }) => addStop.mutate(id, { onError: showError })}
         onClose={closeEdit}
@@ -70,14 +71,16 @@ export default function PlanSheet({ live: { crawl, stops, nextStop }, onClose })
             actions={
               !stop.isReached && (
                 <>
-                  <IconButton
-                    icon={ArrowLeftRight}
-                    label={`Swap ${getStopName(stop)}`}
-                    loading={
-                      replaceStopBar.isPending && replaceStopBar.variables.stopId === stop.id
-                    }
-                    onPress={() => setEdit({ action: 'swap', stop })}
-                  />
+                  {canChooseBars && (
+                    <IconButton
+                      icon={ArrowLeftRight}
+                      label={`Swap ${getStopName(stop)}`}
+                      loading={
+                        replaceStopBar.isPending && replaceStopBar.variables.stopId === stop.id
+                      }
+                      onPress={() => setEdit({ action: 'swap', stop })}
+                    />
+                  )}
                   {stops.length > STOP_COUNT.min && (
                     <IconButton
                       icon={Trash}
@@ -92,16 +95,22 @@ export default function PlanSheet({ live: { crawl, stops, nextStop }, onClose })
           />
         ))}
       </View>
-      <Button
-        variant="secondary"
-        icon={Plus}
-        label="Add a stop"
-        loading={addStop.isPending}
-        disabledReason={
-          stops.length >= STOP_COUNT.max && `A crawl has up to ${STOP_COUNT.max} stops.`
-        }
-        onPress={() => setEdit({ action: 'add' })}
-      />
+      {canChooseBars ? (
+        <Button
+          variant="secondary"
+          icon={Plus}
+          label="Add a stop"
+          loading={addStop.isPending}
+          disabledReason={
+            stops.length >= STOP_COUNT.max && `A crawl has up to ${STOP_COUNT.max} stops.`
+          }
+          onPress={() => setEdit({ action: 'add' })}
+        />
+      ) : (
+        <Text variant="small" muted align="center">
+          The route is hidden from you too, so you can only drop stops.
+        </Text>
+      )}
     </Sheet>
   );
 }

@@ -1,7 +1,7 @@
 import { screen } from '@testing-library/react-native';
 
 import { apiError } from '../../test/api';
-import { BARS, createLiveState, getTimeFromNow } from '../../test/playFixtures';
+import { BARS, createLiveState, createRaceState, getTimeFromNow } from '../../test/playFixtures';
 import { press, renderLiveCrawl } from '../../test/renderLiveCrawl';
 
 const SWAP_ROUTE = 'PUT /crawls/:id/stops/stop-3/bar';
@@ -63,6 +63,16 @@ describe('changing the plan', () => {
     await press('Drop stop');
 
     expect(await screen.findByText('A team is there.')).toBeOnTheScreen();
+  });
+
+  test('an organiser from whom stops are hidden can only drop them', async () => {
+    await renderLiveCrawl(createRaceState({ crawl: { myRole: 'organiser' } }));
+
+    await press('Crawl menu');
+    await press('Change the plan');
+
+    expect(screen.getByRole('button', { name: 'Drop stop 3' })).toBeOnTheScreen();
+    expect(screen.queryByRole('button', { name: /Swap|Add a stop/ })).toBeNull();
   });
 
   test('a member is told of the change', async () => {

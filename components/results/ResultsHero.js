@@ -59,7 +59,7 @@ export default function ResultsHero({ results, standings, onShare }) {
                 {formatDate(crawl.startedAt)}
               </Text>
             </View>
-            <RouteSketch stops={crawl.stops} aspectRatio={2} />
+            <RouteSketch stops={crawl.stops} height={172} />
           </>
         )}
       </View>

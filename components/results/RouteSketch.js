@@ -10,7 +10,7 @@ const PADDING = { top: 18, right: 18, bottom: 18, left: 18 };
 const MIN_RADIUS_M = 30;
 
 /** The route as a glowing line with numbered stops. Unlike a native map, it can be captured. */
-export default function RouteSketch({ stops, aspectRatio }) {
+export default function RouteSketch({ stops, height }) {
   const visibleStops = stops.filter((stop) => stop.bar);
   const routePoints = visibleStops.flatMap(({ leg, bar }) => [
     ...decodePolyline(leg?.geometry),
@@ -18,7 +18,7 @@ export default function RouteSketch({ stops, aspectRatio }) {
   ]);
   if (routePoints.length === 0) return null;
 
-  const size = { width: WIDTH, height: WIDTH / aspectRatio };
+  const size = { width: WIDTH, height };
   const camera = fitCamera(getRegionContaining(routePoints, MIN_RADIUS_M), size, PADDING);
   function toCanvas(point) {
     const { x, y } = projectPoint(point);
@@ -43,7 +43,7 @@ export default function RouteSketch({ stops, aspectRatio }) {
       accessible
       role="img"
       aria-label={`Route: ${visibleStops.map(({ bar }) => bar.name).join(', ')}`}
-      style={{ aspectRatio }}
+      style={{ height }}
     >
       <Svg width="100%" height="100%" viewBox={`0 0 ${size.width} ${size.height}`}>
         <Polyline {...line} strokeWidth={12} strokeOpacity={0.18} />

@@ -41,7 +41,7 @@ export default function ShareSheet({ results, standings, onClose }) {
             </Text>
             <Text variant="largeTitle">{formatHeadline(results, standings)}</Text>
           </View>
-          <RouteSketch stops={crawl.stops} aspectRatio={1.9} />
+          <RouteSketch stops={crawl.stops} height={144} />
           <Figures results={results} />
           <Text variant="caption" muted align="center">
             Route © OpenStreetMap contributors

@@ -1,6 +1,7 @@
-const { checkIn, createCrawl, createUser, listBars } = require('./api');
+const { HELSINKI, checkIn, createCrawl, createUser, listBars } = require('./api');
 
 const MS_PER_MINUTE = 60_000;
+const MAX_STOP_MINUTES = 120;
 
 const createUsers = (...displayNames) => Promise.all(displayNames.map((name) => createUser(name)));
 
@@ -16,15 +17,30 @@ async function listAlwaysUsableBars(user, count) {
   return route.barIds.map((barId) => bars.find(({ id }) => id === barId));
 }
 
-/** A live crawl whose organiser is at stop 1 late, and whose stop 3 will be closed on arrival. */
-async function createLateCrawl(organiser, members = []) {
-  const bars = await listAlwaysUsableBars(organiser, 4);
-  bars[2] = (await listBars(organiser, 2000)).find(
-    ({ openStatus, opensAt }) =>
-      openStatus === 'closed' && !(Date.parse(opensAt) < Date.now() + 240 * MS_PER_MINUTE),
-  );
+/** Finds a bar that is closed after `stopCount` stops of MAX_STOP_MINUTES, at any time of day. */
+async function findClosedBar(user) {
+  const bars = await listBars(user, Infinity);
+  for (const stopCount of [1, 2, 3, 4]) {
+    const usableIds = new Set();
+    for (const offsetMinutes of [0, 20, 40]) {
+      const minutes = stopCount * MAX_STOP_MINUTES + offsetMinutes;
+      const openAt = new Date(Date.now() + minutes * MS_PER_MINUTE).toISOString();
+      const { items } = await user.api.get('/bars', { ...HELSINKI, radius: 2000, openAt });
+      items.forEach(({ id }) => usableIds.add(id));
+    }
+    const closedBar = bars.find(({ id }) => !usableIds.has(id));
+    if (closedBar) return { closedBar, stopCount };
+  }
+  throw new Error('No bar in central Helsinki is closed in the next 8 hours.');
+}
+
+/** A live crawl whose organiser reached stop 1 late, and whose last bar will be closed. */
+async function createLateCrawl(organiser) {
+  const { closedBar, stopCount } = await findClosedBar(organiser);
+  const bars = [...(await listAlwaysUsableBars(organiser, stopCount)), closedBar];
+  const stops = bars.map(() => ({ minutes: MAX_STOP_MINUTES }));
   const startAt = new Date(Date.now() - 25 * MS_PER_MINUTE).toISOString();
-  const crawl = await createCrawl(organiser, { bars, members, startAt });
+  const crawl = await createCrawl(organiser, { bars, stops, startAt });
   await checkIn(organiser, bars[0]);
   return crawl;
 }
