@@ -24,6 +24,8 @@ const (
 	maxBodySize     = "128KiB"
 	// maxUploadSize leaves room for the multipart fields around a 10 MiB file.
 	maxUploadSize = "11MiB"
+	// minCompressedBytes leaves a reply that fits one packet, such as an unchanged poll, uncompressed.
+	minCompressedBytes = 1400
 )
 
 // Options configures NewRouter.
@@ -54,7 +56,7 @@ func NewRouter(options Options) (*echo.Echo, error) {
 		middleware.BodyLimitWithConfig(middleware.BodyLimitConfig{Limit: maxBodySize, Skipper: operations.isUpload}),
 		middleware.BodyLimitWithConfig(middleware.BodyLimitConfig{Limit: maxUploadSize, Skipper: isNotUpload}),
 		limitDuration(isTransfer),
-		middleware.GzipWithConfig(middleware.GzipConfig{Level: 1, MinLength: 900, Skipper: isMediaRequest}),
+		middleware.GzipWithConfig(middleware.GzipConfig{Level: 1, MinLength: minCompressedBytes, Skipper: isMediaRequest}),
 		identifyCaller(operations, options.Authenticate),
 		validateRequests(operations),
 	)

@@ -2,6 +2,7 @@ package live
 
 import (
 	"context"
+	"database/sql"
 	"fmt"
 	"math"
 	"time"
@@ -9,7 +10,6 @@ import (
 	"github.com/google/uuid"
 
 	"hopline/internal/apperror"
-	"hopline/internal/friend"
 	"hopline/internal/model"
 	"hopline/internal/openapi"
 	"hopline/internal/rules"
@@ -64,38 +64,42 @@ func (s *Service) explainRefusedPosition(ctx context.Context, userID, crawlID uu
 }
 
 // loadRevisionAndPositions returns the crawl's revision and the positions of userID's friends who
-// share theirs. It fails with crawl_not_found unless userID has a participant row.
+// share theirs. The caller checks that userID is a member. It runs on every poll, so it skips
+// GORM's statement building and reflection.
 func (s *Service) loadRevisionAndPositions(ctx context.Context, userID, crawlID uuid.UUID, now time.Time) (int64, []openapi.Position, error) {
-	var rows []struct {
-		Revision   int64
-		UserID     *uuid.UUID
-		Lat        float64
-		Lon        float64
-		RecordedAt time.Time
-	}
-	err := s.store.DB.WithContext(ctx).Raw(`
+	rows, err := s.store.DB.ConnPool.QueryContext(ctx, `
 		SELECT crawls.revision, positions.user_id, positions.lat, positions.lon, positions.recorded_at
-		FROM participants
-		JOIN crawls ON crawls.id = participants.crawl_id
-		LEFT JOIN positions ON positions.crawl_id = crawls.id AND positions.recorded_at > ?
-			AND positions.user_id IN (?)
+		FROM crawls
+		LEFT JOIN positions ON positions.crawl_id = crawls.id AND positions.recorded_at > $3
+			AND positions.user_id IN (SELECT friend_id FROM friend_pairs WHERE user_id = $2)
 			AND (SELECT share_location FROM users WHERE users.id = positions.user_id)
-		WHERE participants.crawl_id = ? AND participants.user_id = ?
+		WHERE crawls.id = $1
 		ORDER BY positions.user_id`,
-		now.Add(-maxPositionAge), friend.SelectFriendIDs(userID), crawlID, userID).Scan(&rows).Error
+		crawlID, userID, now.Add(-maxPositionAge))
 	if err != nil {
 		return 0, nil, fmt.Errorf("poll crawl %s: %w", crawlID, err)
 	}
-	if len(rows) == 0 {
-		return 0, nil, rules.ErrCrawlNotFound
-	}
+	defer rows.Close()
+
+	var revision int64
 	var positions []openapi.Position
-	for _, row := range rows {
-		if row.UserID != nil {
-			positions = append(positions, openapi.Position{UserID: *row.UserID, Lat: row.Lat, Lon: row.Lon, UnixTime: row.RecordedAt.Unix()})
+	isFound := false
+	for rows.Next() {
+		var friendID uuid.NullUUID
+		var lat, lon sql.NullFloat64
+		var recordedAt sql.NullTime
+		if err := rows.Scan(&revision, &friendID, &lat, &lon, &recordedAt); err != nil {
+			return 0, nil, err
+		}
+		isFound = true
+		if friendID.Valid {
+			positions = append(positions, openapi.Position{UserID: friendID.UUID, Lat: lat.Float64, Lon: lon.Float64, UnixTime: recordedAt.Time.Unix()})
 		}
 	}
-	return rows[0].Revision, positions, nil
+	if rows.Err() == nil && !isFound {
+		return 0, nil, rules.ErrCrawlNotFound
+	}
+	return revision, positions, rows.Err()
 }
 
 // filterPositions keeps the positions of members who are not the viewer's rivals, while the crawl is live.
