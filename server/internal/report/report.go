@@ -4,6 +4,7 @@ package report
 import (
 	"context"
 	"fmt"
+	"strings"
 	"time"
 
 	"github.com/google/uuid"
@@ -17,7 +18,6 @@ import (
 	"hopline/internal/model"
 	"hopline/internal/openapi"
 	"hopline/internal/ratelimit"
-	"hopline/internal/textnorm"
 )
 
 var (
@@ -47,7 +47,7 @@ func (s *Service) Create(ctx context.Context, reporterID uuid.UUID, input openap
 		Reason: string(input.Reason), CreatedAt: now,
 	}
 	if input.Details != nil {
-		row.Details = textnorm.CleanLines(*input.Details)
+		row.Details = strings.TrimSpace(*input.Details)
 	}
 	if err := resolveTarget(db, &row); err != nil {
 		return err
