@@ -1,6 +1,6 @@
 const assert = require('node:assert/strict');
 
-const { createCrawl, createUser } = require('./support/api');
+const { createCrawl, createUser, HELSINKI, listBars } = require('./support/api');
 const { testFlow } = require('./support/flow');
 const { addStop, dragByTouch, findBars, getTimeInHours, openRoute } = require('./support/planning');
 
@@ -103,6 +103,45 @@ testFlow('Draft clues gives every stop a clue that does not name its bar', async
     assert.ok(clue && !clue.includes(bar.name), `${bar.name} has the clue "${clue}"`);
     assert.ok(challengeText, `${bar.name} has no challenge`);
   }
+});
+
+testFlow('saving a reordered race updates the directions in its clues', async (openApp) => {
+  const { phone } = await openDraft(openApp, BAR_NAMES);
+  await phone.tap('Race');
+  await phone.tap('Draft clues');
+  await phone.waitForText(/Head about \d+ m south-west/);
+
+  for (const name of [/^Stop 1, Kaisla/, 'Move later', 'Done']) await phone.tap(name);
+  await phone.waitForText('Saving updates the directions');
+  const clue = phone.getControl(/^Stop 3, Atelj/).getByText(/^Head about/);
+  const textBefore = await clue.innerText();
+  await saveDraft(phone);
+
+  await phone.waitForText('Saving updates the directions', 'hidden');
+  assert.notEqual(await clue.innerText(), textBefore);
+});
+
+testFlow('Swap replaces a bar that will be closed with one that is not', async (openApp) => {
+  const user = await createUser();
+  const startAt = new Date(getTimeInHours(48));
+  startAt.setUTCHours(5);
+  const bars = await listBars(user, 200);
+  const { items } = await user.api.get('/bars', {
+    ...HELSINKI,
+    radius: 2000,
+    openAt: startAt.toISOString(),
+  });
+  const closedBar = bars.find((bar) => !items.some(({ id }) => id === bar.id));
+  const crawl = await createCrawl(user, { state: 'draft', bars: [closedBar], startAt });
+  const phone = await openRoute(openApp, user, 'CrawlEditor', { crawlId: crawl.id });
+
+  await phone.tap(`Swap ${closedBar.name}`);
+  await phone.tap(new RegExp(`^${items[0].name}`));
+  await saveDraft(phone);
+
+  const [stop] = (await user.api.get(`/crawls/${crawl.id}`)).stops;
+  assert.equal(stop.bar.id, items[0].id);
+  assert.ok(!stop.isClosedOnArrival);
 });
 
 testFlow('an upcoming crawl exports as a calendar file', async (openApp) => {

@@ -58,8 +58,8 @@ export function usePlanActions({ plan, editPlan }, route) {
     const replaceClues = plan.stops.every((stop) => stop.clue.trim());
     const restoreTexts = (current) =>
       plan.stops.reduce(
-        (restored, { key, clue, challengeText }) =>
-          updateStop(restored, key, { clue, challengeText }),
+        (restored, { key, clue, clueOriginKey, challengeText }) =>
+          updateStop(restored, key, { clue, clueOriginKey, challengeText }),
         current,
       );
     clueDrafting.mutate(plan, {

@@ -23,6 +23,18 @@ it('drafts clues that can then be edited', async () => {
   expect(stops.map((stop) => stop.clue)).toEqual(['Clue n-1', 'A grouse plays here', 'Clue n-3']);
 });
 
+it('says that saving updates the directions once a stop with a clue has moved', async () => {
+  await renderEditor(RACE, CLUE_ROUTES);
+  await pressControl('Draft clues');
+  await screen.findByText('Clue n-2');
+  expect(screen.queryByText(/Saving updates the directions/)).toBeNull();
+
+  await pressControl(/^Stop 3/);
+  await pressControl('Move earlier');
+
+  expect(screen.getByText(/Saving updates the directions/)).toBeOnTheScreen();
+});
+
 it('takes drafted clues back on Undo', async () => {
   await renderEditor(RACE, CLUE_ROUTES);
 

@@ -4,20 +4,24 @@ import Supercluster from 'supercluster';
 import { getBounds, getRegionContaining } from './geo.js';
 
 const TILE_SIZE = 256;
-const CLUSTER_RADIUS = 50;
+const CLUSTER_RADIUS = 52;
 const MAX_CLUSTER_ZOOM = 18;
+const ZOOM_STEP = 0.25;
 const OVERSCAN_FACTOR = 1.5;
 const MIN_EXPANSION_RADIUS_M = 20;
 
-/** Returns the nearest whole zoom level of a map `width` points wide that shows `region`. */
+/** Returns the zoom of a map `width` points wide that shows `region`, rounded to ZOOM_STEP. */
 export function getZoom(region, width) {
-  return Math.max(0, Math.round(Math.log2((360 / region.lonDelta) * (width / TILE_SIZE))));
+  const zoom = Math.log2((360 / region.lonDelta) * (width / TILE_SIZE));
+  return Math.max(0, Math.round(zoom / ZOOM_STEP) * ZOOM_STEP);
 }
 
 /** Clusters `bars` for `zoom` alone. Building every level at once takes longer than a frame. */
 export function createClusterIndex(bars, zoom) {
-  const level = Math.min(zoom, MAX_CLUSTER_ZOOM);
-  const options = { extent: TILE_SIZE, radius: CLUSTER_RADIUS, minZoom: level, maxZoom: level };
+  const level = Math.min(Math.floor(zoom), MAX_CLUSTER_ZOOM);
+  // Supercluster has whole levels only, so the radius makes up for the fraction.
+  const radius = CLUSTER_RADIUS * 2 ** (level - zoom);
+  const options = { extent: TILE_SIZE, radius, minZoom: level, maxZoom: level };
   return new Supercluster(options).load(
     bars.map((bar) => ({
       type: 'Feature',
@@ -27,7 +31,10 @@ export function createClusterIndex(bars, zoom) {
   );
 }
 
-/** Returns the single `bars` and the `clusters` in and just around `region`. */
+/**
+ * Returns the single `bars` and the `clusters` in and just around `region`. A cluster has the `kind`
+ * of its first bar.
+ */
 export function queryClusters(index, region, zoom) {
   const { minLon, minLat, maxLon, maxLat } = getBounds({
     ...region,
@@ -44,6 +51,7 @@ export function queryClusters(index, region, zoom) {
       .map(({ properties, geometry }) => ({
         id: properties.cluster_id,
         barCount: properties.point_count,
+        kind: index.getLeaves(properties.cluster_id, 1)[0].properties.bar.kind,
         lon: geometry.coordinates[0],
         lat: geometry.coordinates[1],
       })),

@@ -3,8 +3,9 @@ import { formatWeekday } from './format';
 
 /**
  * The editable part of a crawl. A stop's `key` is its bar's id, or its own id while it is hidden.
+ * `clueOriginKey` is the key of the stop that preceded it when its clue was drafted or saved.
  * @typedef {{ key: string, bar?: object, minutes: number, par: number, clue: string,
- *   challengeText: string }} PlanStop
+ *   clueOriginKey?: string, challengeText: string }} PlanStop
  * @typedef {{ id?: string, name: string, color: string }} PlanTeam
  * @typedef {{ title: string, mode: string, startAt: string, stops: PlanStop[],
  *   teams: PlanTeam[] }} Plan
@@ -47,10 +48,22 @@ export function createPlan(now, firstBar) {
 
 /** @returns {Plan} */
 export function toPlan({ title, mode, startAt, stops, teams }) {
-  return { title, mode, startAt, stops: stops.map(createStop), teams };
+  const planStops = stops
+    .map(createStop)
+    .map((stop, index, createdStops) =>
+      stop.clue ? { ...stop, clueOriginKey: createdStops[index - 1]?.key } : stop,
+    );
+  return { title, mode, startAt, stops: planStops, teams };
 }
 
 export const hasHiddenStops = ({ stops }) => stops.some((stop) => !stop.bar);
+
+/** True when a stop of a race follows another stop than the one that its clue starts from. */
+export function hasReorderedClues({ mode, stops }) {
+  const isReordered = ({ clue, clueOriginKey }, index) =>
+    Boolean(clue && clueOriginKey) && clueOriginKey !== stops[index - 1]?.key;
+  return mode === 'race' && stops.some(isReordered);
+}
 
 /** Returns the request body that saves `plan`. Hidden stops are omitted, which keeps them. */
 export function toCrawlInput(plan) {
@@ -109,7 +122,7 @@ export function updateStop(plan, stopKey, changes) {
 
 /** Drops the clue, which described the old bar. */
 export function replaceStopBar(plan, stopKey, bar) {
-  return updateStop(plan, stopKey, { key: bar.id, bar, clue: '' });
+  return updateStop(plan, stopKey, { key: bar.id, bar, clue: '', clueOriginKey: undefined });
 }
 
 export function moveStop(plan, stopKey, toIndex) {
@@ -125,12 +138,13 @@ export function orderStops(plan, stopKeys) {
 
 /** Fills empty clues and challenges from `drafts`. `replaceClues` overwrites written clues too. */
 export function applyClueDrafts(plan, drafts, { replaceClues }) {
-  const stops = plan.stops.map((stop) => {
+  const stops = plan.stops.map((stop, index) => {
     const draft = drafts.find(({ barId }) => barId === stop.key);
     if (!draft) return stop;
+    const keepsClue = !replaceClues && stop.clue.trim() !== '';
     return {
       ...stop,
-      clue: replaceClues ? draft.clue : stop.clue.trim() || draft.clue,
+      ...(!keepsClue && { clue: draft.clue, clueOriginKey: plan.stops[index - 1]?.key }),
       challengeText: stop.challengeText.trim() || draft.challengeText,
     };
   });

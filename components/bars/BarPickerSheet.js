@@ -1,4 +1,4 @@
-import { useNavigation } from '@react-navigation/native';
+import { useIsFocused, useNavigation } from '@react-navigation/native';
 import MapPinOff from 'lucide-react-native/icons/map-pin-off';
 import Search from 'lucide-react-native/icons/search';
 import { useState } from 'react';
@@ -40,6 +40,8 @@ function OpenPicker({
   onClose,
 }) {
   const navigation = useNavigation();
+  // The sheet hides while Add a bar is open, and returns with the new bar in its list.
+  const isFocused = useIsFocused();
   const { showToast } = useToast();
   const { position } = usePosition();
   const lastCenter = useLastCenter();
@@ -59,13 +61,12 @@ function OpenPicker({
   }
 
   function openAddBar() {
-    onClose();
     navigation.navigate('AddBar', { lat: area.lat, lon: area.lon, returnsOnSave: true });
   }
 
   const addBarRow = area && <AddBarRow onPress={openAddBar} />;
   return (
-    <Sheet visible tall title={title} onClose={onClose}>
+    <Sheet visible={isFocused} tall title={title} onClose={onClose}>
       <PlaceSearch
         center={area}
         footer={addBarRow}
@@ -102,13 +103,7 @@ function NearbyBars({ area, openAt, excludeBarIds, footer, onSelect }) {
         {sortByDistance(bars, area)
           .slice(0, MAX_ROW_COUNT)
           .map((bar) => (
-            <BarRow
-              key={bar.id}
-              bar={bar}
-              now={openAt && Date.parse(openAt)}
-              divider
-              onPress={onSelect}
-            />
+            <BarRow key={bar.id} bar={bar} now={openAt && Date.parse(openAt)} onPress={onSelect} />
           ))}
         {bars.length === 0 && (
           <EmptyState
@@ -125,7 +120,7 @@ function NearbyBars({ area, openAt, excludeBarIds, footer, onSelect }) {
   return (
     <>
       <SectionLabel>
-        {openAt ? `${heading} · not closed at ${formatTime(openAt)}` : heading}
+        {openAt ? `${heading} · not closed at ${formatTime(openAt, area.timeZone)}` : heading}
       </SectionLabel>
       <QueryView query={query} skeleton={<SkeletonRows card={false} count={6} />}>
         {renderBars}

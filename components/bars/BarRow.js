@@ -14,22 +14,28 @@ import Text from '../Text';
 const SECONDS_PER_STRAIGHT_METRE = 0.94;
 const MAX_WALK_M = 5000;
 
+/** "Pub · Keskuskatu 7". The town, which follows the comma, is the same down a whole list. */
+function describeBar({ kind, address }) {
+  return [getBarKind(kind).label, address?.split(',')[0]].filter(Boolean).join(' · ');
+}
+
 /**
- * A bar with its open status at `now` and, when known, its distance. `onPress` receives the bar.
- * Other props go to the ListRow.
+ * A bar with its distance and its open status at `now`, or its street when the hours are unknown.
+ * `onPress` receives the bar.
  */
-function BarRow({ bar, distanceM = bar.distanceM, now = getServerTime(), onPress, ...rowProps }) {
+function BarRow({ bar, now = getServerTime(), onPress }) {
   const openState = getOpenState(bar, now);
-  const status = formatOpenStatus(bar, now);
+  const isUnknown = openState === 'unknown';
   return (
     <ListRow
       title={bar.name}
-      subtitle={openState === 'unknown' ? `${getBarKind(bar.kind).label} · ${status}` : status}
+      subtitle={isUnknown ? describeBar(bar) : formatOpenStatus(bar, now)}
+      subtitleLineCount={isUnknown ? 1 : undefined}
       subtitleColor={OPEN_STATE_COLORS[openState]}
       left={<KindIcon kind={bar.kind} />}
-      right={distanceM === undefined ? undefined : <Distance distanceM={distanceM} />}
-      onPress={onPress && (() => onPress(bar))}
-      {...rowProps}
+      right={bar.distanceM === undefined ? undefined : <Distance distanceM={bar.distanceM} />}
+      onPress={() => onPress(bar)}
+      divider
     />
   );
 }

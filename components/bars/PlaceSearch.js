@@ -94,7 +94,7 @@ export default function PlaceSearch({ center, autoFocus, onSelect, footer, child
 
 function PlaceRow({ place, onPress }) {
   const { bar } = place;
-  if (bar?.distanceM <= LOCAL_DISTANCE_M) return <BarRow bar={bar} divider onPress={onPress} />;
+  if (bar?.distanceM <= LOCAL_DISTANCE_M) return <BarRow bar={bar} onPress={onPress} />;
 
   const { icon, color } = bar ? getBarKind(bar.kind) : { icon: PLACE_ICONS[place.kind] };
   const area = [place.region !== place.name && place.region, getCountryName(place.country)];

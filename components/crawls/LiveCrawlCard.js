@@ -11,7 +11,7 @@ import Tag from '../Tag';
 import Text from '../Text';
 import Touchable from '../Touchable';
 
-const MAP_PADDING = { top: 22, bottom: 36, left: 72, right: 72 };
+const MAP_PADDING = { top: 24, bottom: 28, left: 72, right: 72 };
 
 function describeProgress({ crawl, groupStopId, nextStopId }) {
   const stop = crawl.stops.find(({ id }) => id === (groupStopId ?? nextStopId));
@@ -19,10 +19,10 @@ function describeProgress({ crawl, groupStopId, nextStopId }) {
   return groupStopId ? `Stop ${stop.order} of ${crawl.stops.length} · ${name}` : `Meet at ${name}`;
 }
 
-function listMapStops({ crawl, stops, nextStopId }) {
+function listMapStops({ crawl, stops, groupStopId, nextStopId }) {
   return crawl.stops.map((stop, index) => {
-    const status = stop.id === nextStopId ? 'current' : 'upcoming';
-    return { ...stop, status: stops[index].isReached ? 'done' : status };
+    if (stop.id === (groupStopId ?? nextStopId)) return { ...stop, status: 'current' };
+    return { ...stop, status: stops[index].isReached ? 'done' : 'upcoming' };
   });
 }
 
@@ -71,7 +71,7 @@ export default function LiveCrawlCard({ crawl, onPress }) {
 }
 
 const styles = StyleSheet.create({
-  map: { height: 168 },
+  map: { height: 184 },
   badge: {
     position: 'absolute',
     top: spacing.md,

@@ -91,13 +91,13 @@ export default function BarListSheet({
       <BottomSheetFlatList
         data={bars}
         keyExtractor={(bar) => bar.id}
-        renderItem={({ item }) => <BarRow bar={item} now={now} divider onPress={onPressBar} />}
+        renderItem={({ item }) => <BarRow bar={item} now={now} onPress={onPressBar} />}
         showsVerticalScrollIndicator={false}
         contentContainerStyle={styles.list}
         ListHeaderComponent={
           <View style={styles.notices}>
             {hasResult && <StaleDataBanner query={query} />}
-            {hasLocationNotice && <LocationNotice />}
+            {hasLocationNotice && <LocationNotice purpose="see the bars around you" />}
           </View>
         }
         ListEmptyComponent={renderEmptyState()}

@@ -1,10 +1,11 @@
+import { LinearGradient } from 'expo-linear-gradient';
 import LocateFixed from 'lucide-react-native/icons/locate-fixed';
 import RotateCw from 'lucide-react-native/icons/rotate-cw';
 import Zap from 'lucide-react-native/icons/zap';
 import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { colors, radius, spacing } from '../../styles';
+import { applyOpacity, colors, radius, spacing } from '../../styles';
 import { getDistanceM, getRegionAround } from '../../utils/geo';
 import Button from '../Button';
 import IconButton from '../IconButton';
@@ -13,10 +14,11 @@ import MapCanvas from '../map/MapCanvas';
 import UserDot from '../map/UserDot';
 
 // The camera frames the smallest of these parts of the radius that holds FRAMED_BAR_COUNT bars.
-const FRAMED_RADIUS_RATIOS = [0.22, 0.5, 1];
+const FRAMED_RADIUS_RATIOS = [0.18, 0.35, 0.6, 1];
 const FRAMED_BAR_COUNT = 5;
 // Panning this part of the radius away from the centre offers a new search.
 const PANNED_RADIUS_RATIO = 0.6;
+const SCRIM_COLORS = [0.9, 0.9, 0].map((opacity) => applyOpacity(colors.mapLand, opacity));
 
 function getFramedRadiusM(bars, center, radiusM) {
   const distancesM = bars.map((bar) => getDistanceM(center, bar));
@@ -65,6 +67,11 @@ export default function DiscoverMap({
         <BarClusters bars={bars} onPressBar={onPressBar} />
         {position && <UserDot point={position} />}
       </MapCanvas>
+      <LinearGradient
+        colors={SCRIM_COLORS}
+        locations={[0, 0.82, 1]}
+        style={[styles.scrim, { height: topInset + spacing.xl }]}
+      />
       {isPannedAway && (
         <Button
           label="Search this area"
@@ -90,9 +97,11 @@ export default function DiscoverMap({
   );
 }
 
-// The buttons clear the map provider's logo and the credit link.
 const styles = StyleSheet.create({
+  // Fades out the pins that pass under the search bar and the filters.
+  scrim: { position: 'absolute', top: 0, left: 0, right: 0, pointerEvents: 'none' },
   searchArea: { position: 'absolute', alignSelf: 'center' },
+  // The buttons clear the map provider's logo and the credit link.
   goNow: {
     position: 'absolute',
     left: spacing.gutter - 3,

@@ -14,7 +14,7 @@ export default function NoAreaState({ onSearch }) {
       header={<Header large title="Discover" />}
       footer={<Button label="Search a bar or place" icon={Search} onPress={onSearch} />}
     >
-      <LocationNotice />
+      <LocationNotice purpose="see the bars around you" />
       <EmptyState
         icon={MapPinned}
         title="Where are you going out?"

@@ -26,7 +26,7 @@ import EditorLayout from './EditorLayout';
 import EditorMap from './EditorMap';
 import PlanOptions from './PlanOptions';
 import PlanStops from './PlanStops';
-import RouteWarnings from './RouteWarnings';
+import PlanWarnings from './PlanWarnings';
 import StaleEditSheet from './StaleEditSheet';
 import TeamsSheet from './TeamsSheet';
 
@@ -144,7 +144,7 @@ export default function CrawlEditor({ crawlQuery, firstBar }) {
           canRegenerate && (isDirty ? () => setOpenSheet('regenerate') : handleRegenerate)
         }
       />
-      <RouteWarnings stops={plan.stops} route={route} error={routeError} onRetry={refetchRoute} />
+      <PlanWarnings plan={plan} route={route} routeError={routeError} onRetryRoute={refetchRoute} />
       {isRouteHidden ? (
         <Itinerary crawl={crawl} />
       ) : (

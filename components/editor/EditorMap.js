@@ -1,6 +1,7 @@
 import Clock from 'lucide-react-native/icons/clock';
 import Footprints from 'lucide-react-native/icons/footprints';
 import WandSparkles from 'lucide-react-native/icons/wand-sparkles';
+import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { colors, spacing } from '../../styles';
@@ -9,22 +10,28 @@ import { getTotalDurationS } from '../../utils/plan';
 import Chip from '../Chip';
 import RouteMap from '../map/RouteMap';
 
-const MAP_PADDING = { top: 66, bottom: 34 };
+const MIN_OVERLAY_WIDTH = 108;
 const MIN_STOPS_TO_SHORTEN = 3;
 
+/** The route, to the right of a column with its totals and Shorten. */
 export default function EditorMap({ stops, route, interactive, isShortening, onShorten }) {
+  const [overlayWidth, setOverlayWidth] = useState(MIN_OVERLAY_WIDTH);
+  const hasWalk = stops.length > 1;
   const prefix = route?.isEstimate ? '~' : '';
   return (
     <View>
       <RouteMap
         stops={stops}
         route={route}
-        padding={MAP_PADDING}
+        padding={hasWalk ? { left: overlayWidth + 2 * spacing.gutter } : undefined}
         interactive={interactive}
         style={styles.map}
       />
-      {route && stops.length > 1 && (
-        <View style={styles.overlay}>
+      {route && hasWalk && (
+        <View
+          style={styles.overlay}
+          onLayout={({ nativeEvent }) => setOverlayWidth(nativeEvent.layout.width)}
+        >
           <View testID="route-totals" style={styles.totals}>
             <Chip icon={Footprints} label={prefix + formatDistance(route.distanceM)} />
             <Chip
@@ -43,15 +50,16 @@ export default function EditorMap({ stops, route, interactive, isShortening, onS
 
 const styles = StyleSheet.create({
   map: { height: 236, borderBottomWidth: 1, borderBottomColor: colors.border },
+  // The bottom edge clears the map provider's logo.
   overlay: {
     pointerEvents: 'box-none',
     position: 'absolute',
-    top: spacing.xs,
+    top: spacing.sm,
+    bottom: 32,
     left: spacing.gutter,
-    right: spacing.gutter,
-    flexDirection: 'row',
+    minWidth: MIN_OVERLAY_WIDTH,
     alignItems: 'flex-start',
-    gap: spacing.sm,
+    justifyContent: 'space-between',
   },
-  totals: { flex: 1, flexDirection: 'row', flexWrap: 'wrap', columnGap: spacing.sm },
+  totals: { alignItems: 'flex-start' },
 });

@@ -63,7 +63,7 @@ export default function StartStep({ form, startPoint, position, isLocating, onCh
           {position && <UserDot point={position} />}
         </MapCanvas>
       ) : (
-        <LocationNotice />
+        <LocationNotice purpose="start from where you are" />
       )}
       <PlaceSearchSheet
         visible={isSearching}

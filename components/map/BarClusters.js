@@ -11,12 +11,11 @@ import ClusterMarker from './ClusterMarker';
 import { MapContext } from './MapContext';
 
 /** Draws `bars` as pins, merging those that would overlap into a count that zooms in on a tap. */
-function BarClusters({ bars, selectedBarId, onPressBar }) {
+function BarClusters({ bars, onPressBar }) {
   const { visibleRegion, size, focusRegion } = useContext(MapContext);
   const zoom = getZoom(visibleRegion, size.width);
   const index = useMemo(() => createClusterIndex(bars, zoom), [bars, zoom]);
   const visible = queryClusters(index, visibleRegion, zoom);
-  const selectedBar = bars.find((bar) => bar.id === selectedBarId);
 
   const expandCluster = useCallback(
     (cluster) => focusRegion(getExpansionRegion(index, cluster.id)),
@@ -28,12 +27,9 @@ function BarClusters({ bars, selectedBarId, onPressBar }) {
       {visible.clusters.map((cluster) => (
         <ClusterMarker key={cluster.id} cluster={cluster} onPress={expandCluster} />
       ))}
-      {visible.bars
-        .filter((bar) => bar !== selectedBar)
-        .map((bar) => (
-          <BarPin key={bar.id} bar={bar} onPress={onPressBar} />
-        ))}
-      {selectedBar && <BarPin bar={selectedBar} isSelected onPress={onPressBar} />}
+      {visible.bars.map((bar) => (
+        <BarPin key={bar.id} bar={bar} onPress={onPressBar} />
+      ))}
     </>
   );
 }

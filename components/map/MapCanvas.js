@@ -9,7 +9,7 @@ import { MapContext } from './MapContext';
 import MapCredit from './MapCredit';
 
 const MIN_FIT_RADIUS_M = 120;
-const DEFAULT_PADDING = { top: 32, right: 32, bottom: 36, left: 32 };
+const DEFAULT_PADDING = { top: 22, right: 28, bottom: 32, left: 28 };
 
 /**
  * A map that shows `region`, or else all of `fitPoints`, inside `padding`. The camera moves when
@@ -52,7 +52,7 @@ export default function MapCanvas({
   );
 }
 
-function MeasuredMap({ serializedTarget, interactive = true, onRegionChange, onPress, children }) {
+function MeasuredMap({ serializedTarget, interactive = true, onRegionChange, children }) {
   const { MapView } = useServices().map;
   const target = useMemo(() => JSON.parse(serializedTarget), [serializedTarget]);
   const [focus, setFocus] = useState(null);
@@ -85,7 +85,6 @@ function MeasuredMap({ serializedTarget, interactive = true, onRegionChange, onP
           size={target.size}
           interactive={interactive}
           onRegionChange={handleRegionChange}
-          onPress={onPress}
         >
           {children}
         </MapView>

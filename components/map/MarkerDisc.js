@@ -44,5 +44,5 @@ const getCircleStyle = (size) => ({ width: size, height: size, borderRadius: siz
 const styles = StyleSheet.create({
   center: { alignItems: 'center', justifyContent: 'center' },
   disc: { alignItems: 'center', justifyContent: 'center', borderWidth: 2 },
-  label: { ...typography.captionStrong, fontSize: 13, color: colors.text },
+  label: { ...typography.captionStrong, color: colors.text },
 });

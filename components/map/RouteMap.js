@@ -1,12 +1,9 @@
 import { decodePolyline } from '../../utils/geo';
 import MapCanvas from './MapCanvas';
 import RouteLine from './RouteLine';
-import StopMarker from './StopMarker';
+import StopMarkers from './StopMarkers';
 
-/**
- * A crawl's stops and route, fitted to the view unless `region` or `fitPoints` is given. A stop
- * whose `bar` is withheld is not drawn, and the others keep their numbers.
- */
+/** A crawl's stops and route, fitted to the view unless `region` or `fitPoints` is given. */
 export default function RouteMap({ stops, route, children, ...canvasProps }) {
   const legsWithGeometry = route?.legs?.filter((leg) => leg?.geometry) ?? [];
   const lines = legsWithGeometry.length > 0 ? legsWithGeometry : [route].filter(Boolean);
@@ -20,18 +17,7 @@ export default function RouteMap({ stops, route, children, ...canvasProps }) {
       {lines.map((line, index) => (
         <RouteLine key={index} geometry={line.geometry} isEstimate={line.isEstimate} />
       ))}
-      {stops.map(
-        ({ bar, status }, index) =>
-          bar && (
-            <StopMarker
-              key={bar.id}
-              point={{ lat: bar.lat, lon: bar.lon }}
-              number={index + 1}
-              name={bar.name}
-              status={status}
-            />
-          ),
-      )}
+      <StopMarkers stops={stops} />
       {children}
     </MapCanvas>
   );

@@ -136,7 +136,7 @@ function RoutePreview({ crawl }) {
 const styles = StyleSheet.create({
   heading: { gap: spacing.sm },
   tags: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', gap: spacing.sm },
-  map: { height: 200 },
+  map: { height: 224 },
   meetingPoint: { position: 'absolute', top: spacing.sm, left: spacing.md, maxWidth: '90%' },
   stats: { flexDirection: 'row', gap: spacing.sm },
 });

@@ -1,5 +1,6 @@
 const { checkIn, createCrawl, createFriendship, createUser, HELSINKI } = require('../support/api');
 const { findBars, openRoute, renameCrawl } = require('../support/planning');
+const { createUsers } = require('../support/play');
 
 const BAR_NAMES = [
   'Kaisla',
@@ -20,8 +21,6 @@ function getEvening(dayCount, hour = 19) {
   return new Date(date.setUTCHours(hour - 2, 0, 0, 0)).toISOString();
 }
 
-const createUsers = (names) => Promise.all(names.map((name) => createUser(name)));
-
 async function createNight(user, input) {
   const bars = input.stopCount ? undefined : await findBars(user, BAR_NAMES);
   return createCrawl(user, { bars, startAt: getEvening(5), ...input });
@@ -34,7 +33,7 @@ async function scrollToEnd(phone) {
 
 module.exports = {
   async crawls(openApp) {
-    const [alex, mia, ...others] = await createUsers(['Alex', 'Mia', 'Jon', 'Sam']);
+    const [alex, mia, ...others] = await createUsers('Alex', 'Mia', 'Jon', 'Sam');
     const phone = await openRoute(openApp, alex, 'Home', { screen: 'Crawls' });
     await phone.waitForText('No nights planned');
     await phone.capture('crawls-empty');
@@ -75,7 +74,7 @@ module.exports = {
   },
 
   async editor(openApp) {
-    const [alex, mia, jon] = await createUsers(['Alex', 'Mia', 'Jon']);
+    const [alex, mia, jon] = await createUsers('Alex', 'Mia', 'Jon');
     await Promise.all([createFriendship(mia, alex), createFriendship(jon, alex)]);
     const stops = [{ par: 3 }, { par: 2 }, { par: 4 }];
     const crawl = await createNight(alex, { state: 'draft', mode: 'golf', stops });
@@ -153,7 +152,7 @@ module.exports = {
 
   async overview(openApp) {
     const names = ['Alex', 'Ria', 'Mia', '佐藤さくら', 'ليلى عبد الرحمن', 'Jon', 'Sam', 'Eino'];
-    const [alex, ria, ...members] = await createUsers(names);
+    const [alex, ria, ...members] = await createUsers(...names);
     await Promise.all([createFriendship(ria, alex), createFriendship(members[0], alex)]);
     const crawl = await createNight(alex, { state: 'upcoming', members });
     const phone = await openRoute(openApp, alex, 'CrawlOverview', { crawlId: crawl.id });
@@ -180,7 +179,7 @@ module.exports = {
   },
 
   async join(openApp) {
-    const [alex, mia] = await createUsers(['Alex', 'Mia']);
+    const [alex, mia] = await createUsers('Alex', 'Mia');
     const race = { state: 'upcoming', title: LONG_TITLE, mode: 'race', teams: TEAMS };
     const crawl = await createNight(mia, race);
     const phone = await openRoute(openApp, alex, 'JoinCrawl');
