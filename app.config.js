@@ -62,12 +62,13 @@ function createPlugins({ isProduction, hasFirebase }) {
       },
     ],
     ['expo-secure-store', { faceIDPermission: false }],
-    ['expo-notifications', { icon: './assets/adaptive-icon.png', color: '#9333EA' }],
+    ['expo-notifications', { icon: './assets/notification-icon.png', color: '#9333EA' }],
     ['expo-dev-client', { addGeneratedScheme: !isProduction }],
     ['expo-build-properties', { ios: { useFrameworks: 'dynamic' } }],
     ['react-native-maps', { androidGoogleMapsApiKey: process.env.GOOGLE_MAPS_API_KEY }],
     'expo-apple-authentication',
-    'expo-localization',
+    // The interface is English, and Android would mirror it on a phone set to Arabic or Hebrew.
+    ['expo-localization', { supportsRTL: false }],
     '@react-native-community/datetimepicker',
     ...(hasFirebase ? ['@react-native-firebase/app', '@react-native-firebase/crashlytics'] : []),
   ];

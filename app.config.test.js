@@ -13,6 +13,11 @@ function introspectConfig() {
   return JSON.parse(execFileSync(process.execPath, args, { cwd: __dirname, env }));
 }
 
+function resolveIosAutolinking() {
+  const args = [require.resolve('expo/bin/autolinking'), 'react-native-config', '-p', 'ios', '-j'];
+  return JSON.parse(execFileSync(process.execPath, args, { cwd: __dirname })).dependencies;
+}
+
 function createConfigWith(settings) {
   Object.assign(process.env, { APP_ENV: '', ...settings });
   return createConfig();
@@ -30,6 +35,15 @@ test('a development build accepts plain HTTP', () => {
   expect(createConfigWith(settings).extra.apiUrl).toBe('http://127.0.0.1:4000');
 });
 
+test('iOS links Crashlytics without the build phase that cannot find its settings file', () => {
+  expect(resolveIosAutolinking()['@react-native-firebase/crashlytics'].platforms.ios).toMatchObject(
+    {
+      podspecPath: expect.stringContaining('RNFBCrashlytics.podspec'),
+      scriptPhases: [],
+    },
+  );
+});
+
 describe('the introspected production config', () => {
   let config;
   let ios;
@@ -41,11 +55,18 @@ describe('the introspected production config', () => {
     manifest = config._internal.modResults.android.manifest.manifest;
   });
 
-  test('has both identifiers and the colour of the app', () => {
+  test('has both identifiers and the color of the app', () => {
     expect(config).toMatchObject({
       backgroundColor: colors.background,
       ios: { bundleIdentifier: 'app.hopline' },
       android: { package: 'app.hopline' },
+    });
+  });
+
+  test('keeps the layout left to right on Android', () => {
+    expect(config._internal.modResults.android.strings.resources.string).toContainEqual({
+      $: expect.objectContaining({ name: 'ExpoLocalization_supportsRTL' }),
+      _: 'false',
     });
   });
 
