@@ -5,6 +5,7 @@ const { parseArgs } = require('node:util');
 const {
   APP_ROOT,
   EXPO_CLI,
+  EXPO_ENV,
   startDevServer,
   stopProcess,
   waitUntilServing,
@@ -28,7 +29,7 @@ function startMetro({ isForPhone, apiUrl }) {
   const target = isForPhone ? ['--dev-client', '--lan'] : ['dev', '--localhost'];
   return spawn(process.execPath, [EXPO_CLI, 'start', ...target, '--port', METRO_PORT], {
     cwd: APP_ROOT,
-    env: { ...process.env, APP_ENV: 'development', EXPO_PUBLIC_API_URL: apiUrl },
+    env: { ...EXPO_ENV, APP_ENV: 'development', EXPO_PUBLIC_API_URL: apiUrl },
     // Only the phone needs Expo's terminal interface, for the QR code.
     stdio: [isForPhone ? 'inherit' : 'ignore', 'inherit', 'inherit'],
   });

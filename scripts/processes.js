@@ -6,6 +6,8 @@ const { setTimeout: sleep } = require('node:timers/promises');
 const APP_ROOT = path.dirname(__dirname);
 const SERVER_ROOT = path.join(APP_ROOT, 'server');
 const EXPO_CLI = require.resolve('expo/bin/cli');
+// Online, the CLI contacts expo.dev and exits when it cannot. Nothing here needs that service.
+const EXPO_ENV = { ...process.env, EXPO_OFFLINE: '1', EXPO_NO_TELEMETRY: '1' };
 const POLL_INTERVAL_MS = 200;
 
 /** Runs `command` to its end with its output shown, and throws unless it succeeds. */
@@ -19,7 +21,7 @@ function runCommand(command, args, options) {
 /** Runs `expo export` with `args`, and with `env` added to the environment. */
 function runExpoExport(args, env) {
   runCommand(process.execPath, [EXPO_CLI, 'export', ...args], {
-    env: { ...process.env, CI: '1', ...env },
+    env: { ...EXPO_ENV, CI: '1', ...env },
   });
 }
 
@@ -58,6 +60,7 @@ async function waitUntilServing(url, child) {
 module.exports = {
   APP_ROOT,
   EXPO_CLI,
+  EXPO_ENV,
   runCommand,
   runExpoExport,
   startDevServer,
