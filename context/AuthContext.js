@@ -31,7 +31,10 @@ export function AuthProvider({ children }) {
 
   const forgetSession = useCallback(async () => {
     setSession(null);
-    await clearSession(services).catch(services.crashReporter.recordError);
+    // The next user of the phone must not see this user's notifications and reminders.
+    await Promise.all([clearSession(services), services.push.clear()]).catch(
+      services.crashReporter.recordError,
+    );
   }, [services]);
 
   // A layout effect runs before the children's effects, which send the first requests.

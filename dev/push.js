@@ -13,6 +13,7 @@ export function createPush(device) {
     },
     show: async (message) => device.recordEvent('showNotification', message),
     setReminders: async (reminders) => device.recordEvent('setReminders', { reminders }),
+    clear: async () => device.recordEvent('clearNotifications'),
     emitMessage: (message) => listeners.forEach((listener) => listener(message)),
   };
 }

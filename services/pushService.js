@@ -43,7 +43,7 @@ async function show({ title, body, data }) {
 }
 
 /** Replaces every scheduled reminder. @param {(PushMessage & { id: string, at: Date })[]} reminders */
-async function setReminders(reminders) {
+async function replaceReminders(reminders) {
   await Notifications.cancelAllScheduledNotificationsAsync();
   for (const { id, at, title, body, data } of reminders) {
     await Notifications.scheduleNotificationAsync({
@@ -68,11 +68,24 @@ export function createPushService() {
       shouldSetBadge: false,
     }),
   });
+
+  // Interleaved replacements would keep a reminder that the later one has dropped.
+  let lastReplacement = Promise.resolve();
+  function setReminders(reminders) {
+    const replace = () => replaceReminders(reminders);
+    lastReplacement = lastReplacement.then(replace, replace);
+    return lastReplacement;
+  }
+
   return {
     getPermission: async () => toPermissionStatus(await Notifications.getPermissionsAsync()),
     register,
     onMessage,
     show,
     setReminders,
+    /** Removes the scheduled reminders and the notifications on display. */
+    async clear() {
+      await Promise.all([setReminders([]), Notifications.dismissAllNotificationsAsync()]);
+    },
   };
 }

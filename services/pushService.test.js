@@ -8,6 +8,7 @@ jest.mock('expo-notifications', () => ({
   addNotificationResponseReceivedListener: jest.fn(() => ({ remove() {} })),
   cancelAllScheduledNotificationsAsync: jest.fn(),
   clearLastNotificationResponse: jest.fn(),
+  dismissAllNotificationsAsync: jest.fn(),
   getLastNotificationResponse: jest.fn(),
   requestPermissionsAsync: async () => ({ granted: true }),
   scheduleNotificationAsync: jest.fn(),
@@ -58,4 +59,14 @@ test('setReminders replaces the scheduled ones', async () => {
     content: MESSAGE,
     trigger: { type: 'date', date: at, channelId: 'crawls' },
   });
+});
+
+test('clear also cancels the reminders that were still being scheduled', async () => {
+  const push = createPushService();
+  await Promise.all([push.setReminders([{ ...MESSAGE, id: 'c1', at: new Date() }]), push.clear()]);
+  const getLastCallOrder = (mockFunction) => mockFunction.mock.invocationCallOrder.at(-1);
+  expect(getLastCallOrder(Notifications.cancelAllScheduledNotificationsAsync)).toBeGreaterThan(
+    getLastCallOrder(Notifications.scheduleNotificationAsync),
+  );
+  expect(Notifications.dismissAllNotificationsAsync).toHaveBeenCalled();
 });
