@@ -1,4 +1,4 @@
-import { fireEvent, screen } from '@testing-library/react-native';
+import { act, fireEvent, screen } from '@testing-library/react-native';
 
 import { TEST_USER } from './render';
 
@@ -84,5 +84,6 @@ export function replyWithRoute({ body }, closedBarIds = []) {
 
 /** Presses the last control called `name`, which is the one in a sheet if a sheet is open. */
 export async function pressControl(name, role = 'button') {
-  fireEvent.press((await screen.findAllByRole(role, { name })).at(-1));
+  const controls = await screen.findAllByRole(role, { name });
+  await act(async () => fireEvent.press(controls.at(-1)));
 }
