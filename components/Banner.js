@@ -5,6 +5,7 @@ import Snowflake from 'lucide-react-native/icons/snowflake';
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import X from 'lucide-react-native/icons/x';
 import { StyleSheet, View } from 'react-native';
+import useAnnouncement from '../hooks/useAnnouncement';
 import { colors, getTint, radius, sizes, spacing } from '../styles';
 import IconButton from './IconButton';
 import Text from './Text';
@@ -29,6 +30,8 @@ export default function Banner({
   style,
 }) {
   const { color } = TONES[tone];
+  useAnnouncement(tone === 'danger' && message);
+
   return (
     <View style={[styles.banner, { backgroundColor: getTint(color) }, style]}>
       <Icon size={18} color={color} />

@@ -3,8 +3,8 @@ import X from 'lucide-react-native/icons/x';
 import { useEffect, useRef } from 'react';
 import { Keyboard, StyleSheet, useWindowDimensions, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { useRegisterSheet } from '../context/OpenSheetsContext';
 import useAndroidBack from '../hooks/useAndroidBack';
-import useToast from '../hooks/useToast';
 import { colors, radius, spacing } from '../styles';
 import IconButton from './IconButton';
 import Text from './Text';
@@ -23,7 +23,6 @@ export default function Sheet({ visible, ...sheetProps }) {
 // BottomSheetModal animates out by itself when it is unmounted.
 function PresentedSheet({ title, subtitle, onClose, scroll = true, tall = !scroll, children }) {
   const modalRef = useRef(null);
-  const { registerSheet } = useToast();
   const insets = useSafeAreaInsets();
   const { height: windowHeight } = useWindowDimensions();
 
@@ -32,7 +31,7 @@ function PresentedSheet({ title, subtitle, onClose, scroll = true, tall = !scrol
     Keyboard.dismiss();
     modalRef.current.present();
   }, []);
-  useEffect(() => registerSheet(), [registerSheet]);
+  useRegisterSheet();
   useAndroidBack(onClose);
 
   // onDismiss also fires after the exit animation of an unmounted sheet, when the ref is null.

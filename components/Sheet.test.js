@@ -1,19 +1,21 @@
 import { fireEvent, render, screen } from '@testing-library/react-native';
 import { BackHandler, Platform } from 'react-native';
+import { OpenSheetsProvider } from '../context/OpenSheetsContext';
 import Sheet from './Sheet';
-import ToastProvider from './ToastProvider';
 
 afterEach(() => jest.restoreAllMocks());
 
 test('a hidden sheet renders nothing', () => {
-  render(<Sheet visible={false} title="Invite" onClose={jest.fn()} />, { wrapper: ToastProvider });
+  render(<Sheet visible={false} title="Invite" onClose={jest.fn()} />, {
+    wrapper: OpenSheetsProvider,
+  });
 
   expect(screen.queryByText('Invite')).toBeNull();
 });
 
 test('the close button calls onClose', () => {
   const onClose = jest.fn();
-  render(<Sheet visible title="Invite" onClose={onClose} />, { wrapper: ToastProvider });
+  render(<Sheet visible title="Invite" onClose={onClose} />, { wrapper: OpenSheetsProvider });
   fireEvent.press(screen.getByRole('button', { name: 'Close' }));
 
   expect(onClose).toHaveBeenCalledTimes(1);
@@ -30,7 +32,7 @@ describe('on Android', () => {
 
   test('the back button calls the latest onClose and is consumed', () => {
     const onClose = jest.fn();
-    render(<Sheet visible title="Invite" onClose={jest.fn()} />, { wrapper: ToastProvider });
+    render(<Sheet visible title="Invite" onClose={jest.fn()} />, { wrapper: OpenSheetsProvider });
     screen.rerender(<Sheet visible title="Invite" onClose={onClose} />);
     const [[, handleBackPress]] = BackHandler.addEventListener.mock.calls;
 
@@ -39,7 +41,7 @@ describe('on Android', () => {
   });
 
   test('a closed sheet releases the back button', () => {
-    render(<Sheet visible title="Invite" onClose={jest.fn()} />, { wrapper: ToastProvider });
+    render(<Sheet visible title="Invite" onClose={jest.fn()} />, { wrapper: OpenSheetsProvider });
     screen.rerender(<Sheet visible={false} title="Invite" onClose={jest.fn()} />);
 
     expect(subscription.remove).toHaveBeenCalledTimes(1);

@@ -1,6 +1,7 @@
 import { useBottomSheetInternal } from '@gorhom/bottom-sheet';
 import { useState } from 'react';
 import { StyleSheet, TextInput, View } from 'react-native';
+import useAnnouncement from '../hooks/useAnnouncement';
 import { colors, fonts, radius, sizes, spacing } from '../styles';
 import Text from './Text';
 
@@ -26,6 +27,7 @@ export default function TextField({
   // Null outside a sheet. A sheet moves above the keyboard only while it knows the focused input.
   const keyboardState = useBottomSheetInternal(true)?.animatedKeyboardState;
   const message = error || hint;
+  useAnnouncement(error);
 
   function handleFocus(event) {
     const target = event?.nativeEvent.target;

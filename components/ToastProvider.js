@@ -3,6 +3,7 @@ import { AccessibilityInfo, KeyboardAvoidingView, StyleSheet, View } from 'react
 import { Snackbar } from 'react-native-paper';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { getErrorMessage } from '../api/client';
+import { useIsSheetOpen } from '../context/OpenSheetsContext';
 import { colors, radius, shadows, sizes, spacing, typography } from '../styles';
 import { playWarningHaptic } from '../utils/haptics';
 import { TONES } from './Banner';
@@ -17,7 +18,7 @@ const BOTTOM_OFFSET = 80;
 
 export default function ToastProvider({ children }) {
   const [toast, setToast] = useState(null);
-  const [openSheetCount, setOpenSheetCount] = useState(0);
+  const isSheetOpen = useIsSheetOpen();
   const lastId = useRef(0);
 
   const toastApi = useMemo(() => {
@@ -33,12 +34,7 @@ export default function ToastProvider({ children }) {
     function showUndo(message, onUndo) {
       showToast(message, { tone: 'info', actionLabel: 'Undo', onAction: onUndo });
     }
-    // Toasts move to the top edge until the returned function is called.
-    function registerSheet() {
-      setOpenSheetCount((count) => count + 1);
-      return () => setOpenSheetCount((count) => count - 1);
-    }
-    return { showToast, showError, showUndo, registerSheet };
+    return { showToast, showError, showUndo };
   }, []);
 
   function hideToast(id) {
@@ -54,7 +50,7 @@ export default function ToastProvider({ children }) {
             <Toast
               key={toast.id}
               {...toast}
-              isAtTop={openSheetCount > 0}
+              isAtTop={isSheetOpen}
               onDismiss={() => hideToast(toast.id)}
             />
           )}

@@ -1,5 +1,6 @@
 import { act, render, screen, waitFor } from '@testing-library/react-native';
 import { Linking } from 'react-native';
+import { useReducedMotion } from 'react-native-reanimated';
 import App from '../App';
 import { saveSession } from '../services/sessionStore';
 import { apiError, mockApi, networkError } from '../test/api';
@@ -7,6 +8,11 @@ import { createTestEnvironment, flushPromises, TEST_USER } from '../test/render'
 import { navigationRef } from './navigationRef';
 import { parseJoinLink } from './useJoinLink';
 
+jest.mock('react-native-reanimated', () => ({
+  __esModule: true,
+  ...jest.requireActual('react-native-reanimated'),
+  useReducedMotion: jest.fn(),
+}));
 jest.mock('../screens/DiscoverScreen', () => () => null);
 jest.mock('../screens/CrawlsScreen', () => () => null);
 jest.mock('../screens/ActivityScreen', () => () => null);
@@ -15,11 +21,13 @@ jest.mock('./routes/accountRoutes', () => ({}));
 jest.mock('./routes/albumRoutes', () => ({}));
 jest.mock('./routes/discoverRoutes', () => ({}));
 jest.mock('./routes/signInRoutes', () => ({
-  signInRoutes: { Welcome: { component: jest.fn() } },
+  signInRoutes: { Welcome: { component: require('react-native').View } },
 }));
-jest.mock('./routes/playRoutes', () => ({ playRoutes: { LiveCrawl: { component: jest.fn() } } }));
+jest.mock('./routes/playRoutes', () => ({
+  playRoutes: { LiveCrawl: { component: require('react-native').View } },
+}));
 jest.mock('./routes/planningRoutes', () => ({
-  planningRoutes: { JoinCrawl: { component: jest.fn() } },
+  planningRoutes: { JoinCrawl: { component: require('react-native').View } },
 }));
 
 const LIVE_CRAWL = { id: 'crawl-1', state: 'live', myStatus: 'joined' };
@@ -27,7 +35,7 @@ const LIVE_CRAWL = { id: 'crawl-1', state: 'live', myStatus: 'joined' };
 async function startApp(services, initialUrl = null) {
   jest.spyOn(Linking, 'getInitialURL').mockResolvedValue(initialUrl);
   render(<App services={services} />);
-  await flushPromises();
+  await waitFor(() => expect(navigationRef.isReady()).toBe(true));
 }
 
 function waitForRoute(expectedRoute) {
@@ -35,6 +43,7 @@ function waitForRoute(expectedRoute) {
 }
 
 beforeEach(() => {
+  useReducedMotion.mockReturnValue(false);
   jest
     .spyOn(Linking, 'addEventListener')
     .mockClear()
@@ -63,6 +72,14 @@ test('a 401 signs the user out and removes the token', async () => {
   await startApp(services);
   await waitForRoute({ name: 'Welcome' });
   expect(await services.tokenStore.get()).toBeNull();
+});
+
+test("the end of a session removes the user's notifications", async () => {
+  mockApi({ 'GET /crawls': apiError(401, 'unauthorized', 'Sign in again.') });
+  const { services, device } = await createTestEnvironment();
+  await startApp(services);
+  await waitForRoute({ name: 'Welcome' });
+  expect(device.getState().events.map(({ type }) => type)).toContain('clearNotifications');
 });
 
 test('a token that survived a reinstall does not sign the user in', async () => {
@@ -121,4 +138,13 @@ test('a cold start in airplane mode opens the live crawl, still signed in', asyn
   mockApi({ 'GET /crawls': networkError() });
   await startApp(services);
   await waitForRoute({ name: 'LiveCrawl', params: { crawlId: 'crawl-1' } });
+});
+
+test.each([
+  [false, undefined],
+  [true, 'none'],
+])('with reduced motion %p, the screen animation is %p', async (isReduced, expectedAnimation) => {
+  useReducedMotion.mockReturnValue(isReduced);
+  await startApp((await createTestEnvironment({ user: null })).services);
+  expect(navigationRef.getCurrentOptions().animation).toBe(expectedAnimation);
 });
