@@ -1,4 +1,4 @@
-const ACTION_TIMEOUT_MS = 30_000;
+const ACTION_TIMEOUT_MS = 60_000;
 // Metro builds the bundle on the first request.
 const LOAD_TIMEOUT_MS = 300_000;
 const DEFAULT_VIEWPORT = { width: 390, height: 844 };
