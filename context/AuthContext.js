@@ -29,7 +29,7 @@ export function AuthProvider({ children }) {
     });
   }, [services]);
 
-  const forgetSession = useCallback(async () => {
+  const endSession = useCallback(async () => {
     setSession(null);
     // The next user of the phone must not see this user's notifications and reminders.
     await Promise.all([clearSession(services), services.push.clear()]).catch(
@@ -39,8 +39,8 @@ export function AuthProvider({ children }) {
 
   // A layout effect runs before the children's effects, which send the first requests.
   useLayoutEffect(() => {
-    setApiSession(token ? { token, onUnauthorized: forgetSession } : null);
-  }, [token, forgetSession]);
+    setApiSession(token ? { token, onUnauthorized: endSession } : null);
+  }, [token, endSession]);
 
   const signIn = useCallback(
     async (nextSession) => {
@@ -53,8 +53,8 @@ export function AuthProvider({ children }) {
   const signOut = useCallback(async () => {
     // Signing out works offline too: the device forgets the token, which later expires.
     revokeSession(token).catch(() => {});
-    await forgetSession();
-  }, [token, forgetSession]);
+    await endSession();
+  }, [token, endSession]);
 
   // A reply that arrives after its user has signed out changes nothing.
   const updateUser = useCallback((nextUser) => {

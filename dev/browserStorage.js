@@ -17,7 +17,7 @@ export async function openBrowserFiles() {
     uris.set(request.url.split('/').at(-1), URL.createObjectURL(blob));
   }
   return {
-    async keep(uri) {
+    async persist(uri) {
       const fileName = `${crypto.randomUUID()}.jpg`;
       await cache.put(`/${fileName}`, await fetch(uri));
       uris.set(fileName, uri);

@@ -36,7 +36,7 @@ function IosSheet({ mode, title, value, minimumDate, maximumDate, onConfirm, onC
 /** Android has no combined picker, so 'datetime' asks for the date and then for the time. */
 function AndroidDialogs({ mode, value, minimumDate, maximumDate, onConfirm, onCancel }) {
   const openDialogs = useEffectEvent(() => {
-    function askForTime(date) {
+    function openTimeDialog(date) {
       DateTimePickerAndroid.open({
         mode: 'time',
         value: date,
@@ -52,7 +52,7 @@ function AndroidDialogs({ mode, value, minimumDate, maximumDate, onConfirm, onCa
       value,
       minimumDate,
       maximumDate,
-      onValueChange: (_event, date) => (mode === 'date' ? onConfirm(date) : askForTime(date)),
+      onValueChange: (_event, date) => (mode === 'date' ? onConfirm(date) : openTimeDialog(date)),
       onDismiss: onCancel,
     });
   });

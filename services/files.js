@@ -2,20 +2,20 @@ import { randomUUID } from 'expo-crypto';
 import { File, Paths } from 'expo-file-system';
 
 // iOS moves the app's directories on an update, so only file names are ever stored.
-const getKeptFile = (fileName) => new File(Paths.document, fileName);
+const getPersistedFile = (fileName) => new File(Paths.document, fileName);
 
 export const files = {
   /** Moves the JPEG at `uri` to where the system never purges it, and returns its file name. */
-  async keep(uri) {
+  async persist(uri) {
     const fileName = `${randomUUID()}.jpg`;
-    await new File(uri).move(getKeptFile(fileName));
+    await new File(uri).move(getPersistedFile(fileName));
     return fileName;
   },
 
-  getUri: (fileName) => getKeptFile(fileName).uri,
+  getUri: (fileName) => getPersistedFile(fileName).uri,
 
   async remove(fileName) {
-    const file = getKeptFile(fileName);
+    const file = getPersistedFile(fileName);
     if (file.exists) file.delete();
   },
 

@@ -12,9 +12,9 @@ function createCachedFile() {
   return file.uri;
 }
 
-test('keep moves a file from the cache to the documents, and returns only its name', async () => {
+test('persist moves a file from the cache to the documents, and returns only its name', async () => {
   const cachedUri = createCachedFile();
-  const fileName = await files.keep(cachedUri);
+  const fileName = await files.persist(cachedUri);
   expect(fileName).toMatch(/^[\w-]+\.jpg$/);
   expect(files.getUri(fileName)).toBe(new File(Paths.document, fileName).uri);
   expect(await new File(files.getUri(fileName)).text()).toBe('jpeg bytes');
@@ -22,7 +22,7 @@ test('keep moves a file from the cache to the documents, and returns only its na
 });
 
 test('remove deletes a kept file, and accepts one that is gone', async () => {
-  const fileName = await files.keep(createCachedFile());
+  const fileName = await files.persist(createCachedFile());
   await files.remove(fileName);
   await files.remove(fileName);
   expect(new File(files.getUri(fileName)).exists).toBe(false);

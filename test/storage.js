@@ -13,7 +13,7 @@ export function createMemoryFiles() {
   const sourceUris = new Map();
   let fileCount = 0;
   return {
-    async keep(uri) {
+    async persist(uri) {
       const fileName = `${++fileCount}.jpg`;
       sourceUris.set(fileName, uri);
       return fileName;

@@ -204,7 +204,7 @@ export function createOfflineQueue({ userId, storage, files, send, isOnline, ref
 
     /** Moves the JPEG at `uri` out of the purgeable cache, and uploads it in the background. */
     async addPhoto({ uri, ...payload }) {
-      const fileName = await files.keep(uri);
+      const fileName = await files.persist(uri);
       const label = payload.caption ? `Photo: ${payload.caption}` : 'Photo';
       await add({ kind: 'photo', label, payload: { ...payload, fileName } });
       publish();
