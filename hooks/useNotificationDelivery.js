@@ -93,12 +93,4 @@ function useStartReminders(isEnabled) {
     const reminders = isEnabled ? createStartReminders(crawls) : [];
     push.setReminders(reminders).catch(crashReporter.recordError);
   }, [crawls, isEnabled, push, crashReporter]);
-
-  // Unmounting means sign-out, and the next user of the phone must not get these reminders.
-  useEffect(
-    () => () => {
-      push.setReminders([]).catch(crashReporter.recordError);
-    },
-    [push, crashReporter],
-  );
 }

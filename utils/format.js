@@ -15,6 +15,16 @@ function getFormatter(Formatter, options) {
   return formatters.get(key);
 }
 
+// Hermes throws on a zone that the system does not list, such as Europe/Kyiv on an older Android.
+function formatInTimeZone(time, options, timeZone) {
+  const date = new Date(time);
+  try {
+    return getFormatter(Intl.DateTimeFormat, { ...options, timeZone }).format(date);
+  } catch {
+    return getFormatter(Intl.DateTimeFormat, options).format(date);
+  }
+}
+
 function roundToStep(value, step) {
   return Math.round(value / step) * step;
 }
@@ -84,9 +94,7 @@ export function formatTime(time, timeZone) {
     false: { hour: 'numeric', hourCycle: 'h12' },
     null: { timeStyle: 'short', minute: undefined },
   }[uses24hourClock ?? null];
-  return getFormatter(Intl.DateTimeFormat, { minute: '2-digit', ...clockOptions, timeZone }).format(
-    new Date(time),
-  );
+  return formatInTimeZone(time, { minute: '2-digit', ...clockOptions }, timeZone);
 }
 
 /** "Sat 16 Jan", with the year when it is not the year of `now`. */
@@ -130,5 +138,5 @@ export function formatIsoDate(date) {
 
 /** "Fri", or "Friday" with `length` 'long'. `timeZone` defaults to the phone's. */
 export function formatWeekday(time, timeZone, length = 'short') {
-  return getFormatter(Intl.DateTimeFormat, { weekday: length, timeZone }).format(new Date(time));
+  return formatInTimeZone(time, { weekday: length }, timeZone);
 }

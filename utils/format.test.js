@@ -108,3 +108,7 @@ test('formatOrdinal gives 11 to 13 the suffix "th"', () => {
 test('formatSignedNumber gives 0 no sign', () => {
   expect([-2, 0, 3].map(formatSignedNumber)).toEqual(['−2', '0', '+3']);
 });
+
+test("a time zone that the system does not know falls back to the phone's", () => {
+  expect(formatTime(NOW, 'Europe/Unlisted')).toBe('00:30');
+});
