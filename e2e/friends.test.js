@@ -1,6 +1,14 @@
 const assert = require('node:assert/strict');
-const { checkIn, createFriendship, createUser, listBars, offsetNorth } = require('./support/api');
+const {
+  checkIn,
+  createCrawl,
+  createFriendship,
+  createUser,
+  listBars,
+  offsetNorth,
+} = require('./support/api');
 const { testFlow } = require('./support/flow');
+const { openLiveCrawl } = require('./support/play');
 
 async function createFriends() {
   const [alex, mia] = await Promise.all([createUser('Alex'), createUser('Mia')]);
@@ -79,3 +87,19 @@ testFlow(
     await phone.waitForText('Nobody is blocked');
   },
 );
+
+testFlow("a friend's position is on the live map only while they share it", async (openApp) => {
+  const { alex, mia } = await createFriends();
+  const { bars } = await createCrawl(alex, { members: [mia] });
+  const alexPhone = await openLiveCrawl(openApp, alex, bars[0]);
+  const miaPhone = await openLiveCrawl(openApp, mia, offsetNorth(bars[0], 40));
+  const marker = alexPhone.page.getByLabel('Mia, just now');
+  assert.equal(await marker.count(), 0);
+
+  await miaPhone.tap('Share location');
+  await marker.waitFor();
+
+  await miaPhone.navigate('Settings');
+  await miaPhone.tap(/^Location sharing/);
+  await marker.waitFor({ state: 'detached' });
+});

@@ -39,7 +39,7 @@ testFlow(
     await phone.tap('End and see results');
 
     await phone.waitForText('Alex wins!');
-    for (const label of ['1st: Alex, 0', '2nd: Mia, +1', '3rd: Jon, +2']) {
+    for (const label of ['1st: Alex, Level par', '2nd: Mia, 1 over par', '3rd: Jon, 2 over par']) {
       await phone.page.getByLabel(label).waitFor();
     }
     assert.equal((await alex.api.get('/me')).pointsTotal, 30);

@@ -47,11 +47,25 @@ testFlow('running late warns about a closed bar, and one tap swaps it', async (o
   const phone = await openLiveCrawl(openApp, alex, crawl.bars[0]);
 
   await phone.waitForText(/Running 2\d min late/);
-  await phone.waitForText(`${crawl.bars.at(-1).name} won't be open`);
+  await phone.waitForText(`${crawl.closedBar.name} won't be open`);
   await phone.tap(/^Swap for/);
   await phone.waitForText("won't be open", 'hidden');
 
   const barIds = await listBarIds(alex, crawl);
   assert.equal(barIds.length, crawl.bars.length);
-  assert.equal(barIds.includes(crawl.bars.at(-1).id), false);
+  assert.equal(barIds.includes(crawl.closedBar.id), false);
+});
+
+testFlow('one tap reorders the stops so that the closed bar is open', async (openApp) => {
+  const [alex] = await createUsers('Alex');
+  const crawl = await createLateCrawl(alex);
+  const plannedBarIds = crawl.bars.map(({ id }) => id);
+  const phone = await openLiveCrawl(openApp, alex, crawl.bars[0]);
+
+  await phone.tap('Reorder the stops');
+  await phone.waitForText("won't be open", 'hidden');
+
+  const barIds = await listBarIds(alex, crawl);
+  assert.notDeepEqual(barIds, plannedBarIds);
+  assert.deepEqual(barIds.toSorted(), plannedBarIds.toSorted());
 });

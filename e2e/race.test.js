@@ -1,7 +1,12 @@
 const assert = require('node:assert/strict');
 const { checkIn, createCrawl, offsetNorth } = require('./support/api');
 const { testFlow } = require('./support/flow');
-const { createUsers, listAlwaysUsableBars, openLiveCrawl } = require('./support/play');
+const {
+  checkInAtEach,
+  createUsers,
+  listAlwaysUsableBars,
+  openLiveCrawl,
+} = require('./support/play');
 
 /** Alex races for the Owls, and Jon and Mia for the Foxes. Ria organises. */
 async function createRace() {
@@ -90,4 +95,30 @@ testFlow('acceptance 8: the first team with everyone at the final stop wins', as
     totals.map((me) => me.pointsTotal),
     [80, 60, 30],
   );
+});
+
+testFlow('the organiser assigns a late joiner to a team', async (openApp) => {
+  const { crawl, ria } = await createRace();
+  const [sam] = await createUsers('Sam');
+  await sam.api.post('/crawls/join', { joinCode: crawl.joinCode });
+  const organiser = await openLiveCrawl(openApp, ria);
+
+  await organiser.tap('Sam: Owls');
+  await organiser.waitForText('Joined late and needs a team', 'hidden');
+
+  assert.equal((await sam.api.get(`/crawls/${crawl.id}`)).myTeamId, crawl.teams[1].id);
+});
+
+testFlow('withdrawing the only missing racer lets their team win', async (openApp) => {
+  const { crawl, ria, jon, mia } = await createRace();
+  await checkInAtEach(jon, crawl.bars);
+  const organiser = await openLiveCrawl(openApp, ria);
+
+  await organiser.tap(/^Foxes, /);
+  await organiser.waitForText('Not at the final stop yet');
+  await organiser.tap('Withdraw Mia');
+  await organiser.tap('Withdraw from the race');
+  await organiser.waitForText('Foxes win!');
+
+  assert.equal((await mia.api.get(`/crawls/${crawl.id}`)).myStatus, 'withdrawn');
 });

@@ -1,10 +1,9 @@
-import { useState } from 'react';
 import Button from '../components/Button';
 import PageTitle from '../components/PageTitle';
-import ProfileFields, { getIncompleteReason } from '../components/profile/ProfileFields';
+import ProfileFields from '../components/profile/ProfileFields';
 import Screen from '../components/Screen';
 import WizardHeader from '../components/WizardHeader';
-import { useScrollToError } from '../hooks/useScrollToError';
+import { useProfileForm } from '../hooks/useProfileForm';
 import { useSignUp } from '../hooks/useSignIn';
 import { SIGN_UP_STEP_COUNT } from '../navigation/signUpRoute';
 import { avatarColors } from '../styles';
@@ -12,22 +11,18 @@ import { playSuccessHaptic, playWarningHaptic } from '../utils/haptics';
 
 export default function CreateProfileScreen({ route }) {
   const { signUpToken, age, displayName } = route.params;
-  const [profile, setProfile] = useState(() => ({
-    displayName: displayName ?? '',
-    username: '',
-    avatarColor: Math.floor(Math.random() * avatarColors.length),
-  }));
   const signUp = useSignUp();
-  const scrollRef = useScrollToError(signUp.error);
-  const incompleteReason = getIncompleteReason(profile);
-
-  function changeProfile(nextProfile) {
-    setProfile(nextProfile);
-    if (signUp.isError) signUp.reset();
-  }
+  const { profile, changeProfile, incompleteReason, canSubmit, scrollRef } = useProfileForm(
+    () => ({
+      displayName: displayName ?? '',
+      username: '',
+      avatarColor: Math.floor(Math.random() * avatarColors.length),
+    }),
+    signUp,
+  );
 
   function submitProfile() {
-    if (incompleteReason || signUp.isPending) return;
+    if (!canSubmit) return;
     signUp.mutate(
       { signUpToken, ...age, ...profile },
       { onSuccess: playSuccessHaptic, onError: playWarningHaptic },

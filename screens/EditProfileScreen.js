@@ -1,31 +1,26 @@
-import { useState } from 'react';
 import Button from '../components/Button';
-import ConfirmSheet from '../components/ConfirmSheet';
+import DiscardSheet from '../components/DiscardSheet';
 import Header from '../components/Header';
 import AvatarPhotoButtons from '../components/profile/AvatarPhotoButtons';
-import ProfileFields, { getIncompleteReason } from '../components/profile/ProfileFields';
+import ProfileFields from '../components/profile/ProfileFields';
 import Screen from '../components/Screen';
 import { useAuth } from '../context/AuthContext';
 import { useDiscardPrompt } from '../hooks/useDiscardPrompt';
 import { useUpdateMe } from '../hooks/useMe';
-import { useScrollToError } from '../hooks/useScrollToError';
+import { useProfileForm } from '../hooks/useProfileForm';
 import useToast from '../hooks/useToast';
 
 export default function EditProfileScreen({ navigation }) {
   const { user } = useAuth();
   const { displayName, username, avatarColor } = user;
-  const [profile, setProfile] = useState({ displayName, username, avatarColor });
   const updateMe = useUpdateMe();
+  const { profile, changeProfile, incompleteReason, canSubmit, scrollRef } = useProfileForm(
+    { displayName, username, avatarColor },
+    updateMe,
+  );
   const { showToast } = useToast();
   const edits = Object.entries(profile).filter(([field, value]) => value !== user[field]);
   const discardPrompt = useDiscardPrompt(edits.length > 0);
-  const scrollRef = useScrollToError(updateMe.error);
-  const incompleteReason = getIncompleteReason(profile);
-
-  function changeProfile(nextProfile) {
-    setProfile(nextProfile);
-    if (updateMe.isError) updateMe.reset();
-  }
 
   function leaveScreen() {
     discardPrompt.allowLeave();
@@ -33,7 +28,7 @@ export default function EditProfileScreen({ navigation }) {
   }
 
   function saveProfile() {
-    if (incompleteReason || updateMe.isPending) return;
+    if (!canSubmit) return;
     if (edits.length === 0) {
       leaveScreen();
       return;
@@ -67,16 +62,7 @@ export default function EditProfileScreen({ navigation }) {
         onChange={changeProfile}
         onSubmit={saveProfile}
       />
-      <ConfirmSheet
-        visible={discardPrompt.isPrompting}
-        title="Discard your changes?"
-        message="Your profile will stay as it was."
-        confirmLabel="Discard"
-        cancelLabel="Keep editing"
-        destructive
-        onConfirm={discardPrompt.confirmLeave}
-        onClose={discardPrompt.cancelLeave}
-      />
+      <DiscardSheet prompt={discardPrompt} message="Your profile will stay as it was." />
     </Screen>
   );
 }

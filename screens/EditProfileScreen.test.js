@@ -29,7 +29,7 @@ test('going back with edits asks before discarding them', async () => {
   fireEvent.press(screen.getByRole('button', { name: 'Back' }));
   expect(getRoute().name).not.toBe('Home');
 
-  fireEvent.press(screen.getByRole('button', { name: 'Discard' }));
+  fireEvent.press(screen.getByRole('button', { name: 'Discard changes' }));
 
   await waitFor(() => expect(getRoute().name).toBe('Home'));
 });

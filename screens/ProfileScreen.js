@@ -1,10 +1,13 @@
+import MapIcon from 'lucide-react-native/icons/map';
 import Settings from 'lucide-react-native/icons/settings';
 import { useState } from 'react';
+import { useWindowDimensions } from 'react-native';
 import EmptyState from '../components/EmptyState';
 import Header from '../components/Header';
 import IconButton from '../components/IconButton';
 import { HISTORY_SECTIONS } from '../components/profile/historySections';
 import ProfileSummary from '../components/profile/ProfileSummary';
+import VisitedBarsMap from '../components/profile/VisitedBarsMap';
 import QueryList from '../components/QueryList';
 import Screen from '../components/Screen';
 import SegmentedControl from '../components/SegmentedControl';
@@ -14,8 +17,12 @@ import { useFriendships } from '../hooks/useFriends';
 import { useMe, useMyCheckIns, useMyStats } from '../hooks/useMe';
 import { useRefetchOnFocus } from '../hooks/useRefetchOnFocus';
 
+// In a shorter window the map preview would push the history off the screen.
+const MIN_MAP_PREVIEW_WINDOW_HEIGHT = 780;
+
 export default function ProfileScreen({ navigation }) {
   const [sectionName, setSectionName] = useState('checkIns');
+  const isCompact = useWindowDimensions().height < MIN_MAP_PREVIEW_WINDOW_HEIGHT;
   const me = useMe();
   const stats = useMyStats();
   const friendships = useFriendships();
@@ -32,13 +39,23 @@ export default function ProfileScreen({ navigation }) {
   }
   useRefetchOnFocus({ refetch: refetchAll });
 
-  const settingsButton = (
-    <IconButton icon={Settings} label="Settings" onPress={() => navigation.navigate('Settings')} />
+  const visitedBars = stats.data?.visitedBars ?? [];
+  const hasMap = visitedBars.length > 0;
+  const openMap = () => navigation.navigate('VisitedBars');
+  const headerActions = (
+    <>
+      {hasMap && isCompact && <IconButton icon={MapIcon} label="Your map" onPress={openMap} />}
+      <IconButton
+        icon={Settings}
+        label="Settings"
+        onPress={() => navigation.navigate('Settings')}
+      />
+    </>
   );
 
   return (
     <Screen
-      header={<Header large title="Profile" right={settingsButton} />}
+      header={<Header large title="Profile" right={headerActions} />}
       scroll={false}
       padded={false}
     >
@@ -49,6 +66,7 @@ export default function ProfileScreen({ navigation }) {
         header={
           <>
             <ProfileSummary user={me.data} stats={stats} />
+            {hasMap && !isCompact && <VisitedBarsMap bars={visitedBars} onPress={openMap} />}
             <SegmentedControl
               label="History"
               options={HISTORY_SECTIONS}

@@ -1,4 +1,5 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
+import { Dimensions } from 'react-native';
 import { mockApi } from '../test/api';
 import { renderScreen, TEST_USER } from '../test/render';
 import { buildFriendship, MIA } from '../test/social';
@@ -36,6 +37,20 @@ test('shows the totals', async () => {
   for (const label of ['4 check-ins', '1 bar', '2 crawls', '0 wins']) {
     expect(screen.getByLabelText(label)).toBeOnTheScreen();
   }
+});
+
+test('a short window opens the map from the header, with no preview', async () => {
+  const defaultWindow = Dimensions.get('window');
+  const { getRoute } = await renderProfile();
+  expect(screen.getByTestId('map-canvas')).toBeOnTheScreen();
+
+  act(() => Dimensions.set({ window: { ...defaultWindow, height: 568 } }));
+  const preview = screen.queryByTestId('map-canvas');
+  fireEvent.press(screen.getByRole('button', { name: 'Your map' }));
+  act(() => Dimensions.set({ window: defaultWindow }));
+
+  expect(preview).toBeNull();
+  expect(getRoute().name).toBe('VisitedBars');
 });
 
 test('refetches the totals when the screen regains focus', async () => {

@@ -1,13 +1,18 @@
 import Images from 'lucide-react-native/icons/images';
 import RotateCcw from 'lucide-react-native/icons/rotate-ccw';
+import Share2 from 'lucide-react-native/icons/share-2';
 import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
+import Animated from 'react-native-reanimated';
 
 import Button from '../components/Button';
 import ButtonRow from '../components/ButtonRow';
 import Header from '../components/Header';
 import HomeSafeRow from '../components/homeSafe/HomeSafeRow';
+import IconButton from '../components/IconButton';
+import FloatingHeader from '../components/live/FloatingHeader';
 import SyncBanner from '../components/offline/SyncBanner';
+import PullToRefresh from '../components/PullToRefresh';
 import QueryView from '../components/QueryView';
 import Figures from '../components/results/Figures';
 import PhotoStrip from '../components/results/PhotoStrip';
@@ -19,6 +24,7 @@ import ResultsSkeleton from '../components/results/ResultsSkeleton';
 import ShareSheet from '../components/results/ShareSheet';
 import Screen from '../components/Screen';
 import StaleDataBanner from '../components/StaleDataBanner';
+import { useHeaderBackdrop } from '../hooks/useHeaderBackdrop';
 import { useAlbum } from '../hooks/usePhotos';
 import { useRematch, useResults } from '../hooks/useResults';
 import useToast from '../hooks/useToast';
@@ -32,6 +38,7 @@ export default function ResultsScreen({ navigation, route }) {
   const rematch = useRematch(crawlId);
   const { showError } = useToast();
   const [isSharing, setIsSharing] = useState(false);
+  const { handleScroll, backdropStyle } = useHeaderBackdrop();
   const results = query.data;
 
   if (!results) {
@@ -70,18 +77,31 @@ export default function ResultsScreen({ navigation, route }) {
   );
 
   return (
-    <Screen underStatusBar padded={false} footer={footer} onRefresh={query.refetch}>
-      <ResultsHero results={results} standings={standings} onShare={() => setIsSharing(true)} />
-      <View style={styles.content}>
-        <SyncBanner />
-        <StaleDataBanner query={query} />
-        <Figures results={results} />
-        <PointsCard total={results.myPoints} lines={results.myPointLines} />
-        <HomeSafeRow crawlId={crawlId} />
-        <ProvisionalNote results={results} />
-        <PhotoStrip photos={album.photos} onPressPhoto={openAlbum} />
-        <ResultDetails results={results} standings={standings} />
-      </View>
+    <Screen underStatusBar scroll={false} padded={false} footer={footer}>
+      <Animated.ScrollView
+        onScroll={handleScroll}
+        showsVerticalScrollIndicator={false}
+        refreshControl={<PullToRefresh onRefresh={query.refetch} />}
+      >
+        <ResultsHero results={results} standings={standings} />
+        <View style={styles.content}>
+          <SyncBanner />
+          <StaleDataBanner query={query} />
+          <Figures results={results} />
+          <PointsCard total={results.myPoints} lines={results.myPointLines} />
+          <HomeSafeRow crawlId={crawlId} />
+          <ProvisionalNote results={results} />
+          <PhotoStrip photos={album.photos} onPressPhoto={openAlbum} />
+          <ResultDetails results={results} standings={standings} />
+        </View>
+      </Animated.ScrollView>
+      <FloatingHeader
+        back="close"
+        backdropStyle={backdropStyle}
+        right={
+          <IconButton icon={Share2} label="Share the night" onPress={() => setIsSharing(true)} />
+        }
+      />
       {isSharing && (
         <ShareSheet results={results} standings={standings} onClose={() => setIsSharing(false)} />
       )}
@@ -90,5 +110,10 @@ export default function ResultsScreen({ navigation, route }) {
 }
 
 const styles = StyleSheet.create({
-  content: { gap: spacing.md, paddingHorizontal: spacing.gutter, paddingTop: spacing.md },
+  content: {
+    gap: spacing.md,
+    paddingHorizontal: spacing.gutter,
+    paddingTop: spacing.md,
+    paddingBottom: spacing.xl,
+  },
 });

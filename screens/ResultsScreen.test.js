@@ -139,7 +139,7 @@ test('acceptance 6: golf ranks a tie as 1, 1, 3 and shows the full card', async 
 
   expect(screen.getByRole('heading', { name: 'Alex and Mia share the win!' })).toBeOnTheScreen();
   expect(screen.getAllByLabelText(/^1st: /)).toHaveLength(2);
-  expect(screen.getByLabelText('3rd: Jon, +2')).toBeOnTheScreen();
+  expect(screen.getByLabelText('3rd: Jon, 2 over par')).toBeOnTheScreen();
   expect(screen.getByLabelText('Jon: 2 over, hole 1 5, hole 2 2, hole 3 4')).toBeOnTheScreen();
 });
 

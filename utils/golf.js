@@ -20,6 +20,11 @@ export function formatAgainstPar(difference) {
   return `${Math.abs(difference)} ${difference < 0 ? 'under' : 'over'}`;
 }
 
+/** "1 under par", "Level par", "2 over par" */
+export function formatGolfResult(golfScore) {
+  return golfScore === 0 ? 'Level par' : `${formatAgainstPar(golfScore)} par`;
+}
+
 export function getScoreColor(difference) {
   if (difference === 0) return colors.text;
   return difference < 0 ? colors.success : colors.danger;

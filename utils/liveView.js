@@ -23,6 +23,8 @@ export function buildLiveView(state, userId) {
   );
   const teams = (race?.teams ?? []).map((progress) => buildTeam(progress, crawl));
   const isRacing = crawl.myStatus === 'joined';
+  const groupStop = findStop(state.groupStopId);
+  const nextStop = findStop(state.nextStopId);
 
   return {
     ...state,
@@ -31,8 +33,10 @@ export function buildLiveView(state, userId) {
     // An organiser who cannot see the whole route may only drop stops.
     canChooseBars: crawl.myRole === 'organiser' && !stops.some((stop) => stop.isHidden),
     stops,
-    groupStop: findStop(state.groupStopId),
-    nextStop: findStop(state.nextStopId),
+    groupStop,
+    nextStop,
+    // The highlighted stop: the one that a race team is looking for, else where the group is.
+    currentStop: race ? nextStop : (groupStop ?? nextStop),
     checkInStop: checkInStops.at(-1),
     // Where the group already is, for a user who has not checked in there.
     catchUpStop: checkInStops.at(-2),
@@ -52,10 +56,10 @@ function buildTeam(progress, crawl) {
   return { ...progress, ...team, color: teamColors[team.color], users };
 }
 
-/** Returns done, current, hidden or upcoming, as StopMarker and StopTrack draw them. */
-export function getStopStatus(stop, nextStop) {
+/** Returns done, current, hidden or upcoming, as StopMarker and StopBadge draw them. */
+export function getStopStatus(stop, currentStop) {
+  if (stop.id === currentStop?.id) return 'current';
   if (stop.isReached) return 'done';
-  if (stop.id === nextStop?.id) return 'current';
   return stop.isHidden ? 'hidden' : 'upcoming';
 }
 

@@ -1,12 +1,7 @@
 import { avatarColors, teamColors } from '../styles';
-import {
-  formatCount,
-  formatDistance,
-  formatDuration,
-  formatSignedNumber,
-  formatTimer,
-} from './format';
+import { formatCount, formatDistance, formatDuration, formatTimer } from './format';
 import { formatNames } from './formatNames';
+import { formatGolfResult } from './golf';
 import { findTeam } from './liveView';
 
 /** @typedef {import('../api/schema').components['schemas']['Results']} Results */
@@ -46,7 +41,7 @@ function listPlayerStandings({ crawl, players }) {
     color: avatarColors[user.avatarColor],
     users: [user],
     isWinner,
-    score: isGolf ? formatSignedNumber(golfScore) : `${points} pts`,
+    score: isGolf ? formatGolfResult(golfScore) : `${points} pts`,
   }));
 }
 

@@ -42,6 +42,21 @@ test('the roll call shows each member with the age of their status', async () =>
   expect(screen.getByText('12 min ago')).toBeOnTheScreen();
 });
 
+test('a long roll call mounts one page at a time', async () => {
+  const items = Array.from({ length: 30 }, (_, index) => ({
+    user: { ...MIA, id: `guest-${index}`, displayName: `Guest ${index}` },
+    status: 'out',
+  }));
+  items.unshift({ user: ALEX, status: 'out' });
+  await renderRow({ 'GET /crawls/:id/roll-call': { isOpen: true, items } });
+  await press(/Home safe/);
+  expect(screen.getAllByText(/^Guest/)).toHaveLength(24);
+
+  await press('Show more (6)');
+
+  expect(screen.getAllByText(/^Guest/)).toHaveLength(30);
+});
+
 test('a failed update is shown and changes nothing', async () => {
   await renderRow({ 'PUT /crawls/:id/roll-call': networkError() });
 

@@ -5,7 +5,7 @@ import { formatRelativeTime } from '../../utils/format';
 import Avatar from '../Avatar';
 import Chip from '../Chip';
 import ListRow from '../ListRow';
-import RowGroup from '../RowGroup';
+import PagedRowGroup from '../live/PagedRowGroup';
 import Sheet from '../Sheet';
 import Tag from '../Tag';
 import { ROLL_CALL_STATUSES } from './rollCallStatuses';
@@ -29,8 +29,9 @@ export default function RollCallSheet({ entries, userId, myStatus, onChangeStatu
           />
         ))}
       </View>
-      <RowGroup>
-        {entries.map(({ user, status, updatedAt }) => {
+      <PagedRowGroup
+        items={entries}
+        renderRow={({ user, status, updatedAt }) => {
           const { label, icon, color } = ROLL_CALL_STATUSES[status];
           return (
             <ListRow
@@ -41,8 +42,8 @@ export default function RollCallSheet({ entries, userId, myStatus, onChangeStatu
               right={<Tag label={label} icon={icon} color={color} />}
             />
           );
-        })}
-      </RowGroup>
+        }}
+      />
     </Sheet>
   );
 }

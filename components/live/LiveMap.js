@@ -12,10 +12,10 @@ const STALE_AGE_MS = 5 * 60_000;
 
 /** The visible stops and legs of a live crawl, with the user and their friends. */
 export default function LiveMap({ live, ...canvasProps }) {
-  const { crawl, stops, nextStop, usersById } = live;
+  const { crawl, stops, currentStop, usersById } = live;
   return (
     <RouteMap
-      stops={stops.map((stop) => ({ ...stop, status: getStopStatus(stop, nextStop) }))}
+      stops={stops.map((stop) => ({ ...stop, status: getStopStatus(stop, currentStop) }))}
       route={{ legs: stops.map((stop) => stop.leg) }}
       {...canvasProps}
     >

@@ -2,26 +2,22 @@ import { useNavigation } from '@react-navigation/native';
 import Maximize2 from 'lucide-react-native/icons/maximize-2';
 import { useEffect, useRef, useState } from 'react';
 import { Keyboard, StyleSheet, useWindowDimensions, View } from 'react-native';
-import Animated, {
-  interpolate,
-  useAnimatedScrollHandler,
-  useAnimatedStyle,
-  useSharedValue,
-} from 'react-native-reanimated';
+import Animated from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import { colors, sizes, spacing } from '../../styles';
+import { useHeaderBackdrop } from '../../hooks/useHeaderBackdrop';
+import { colors, spacing } from '../../styles';
 import { listLegPoints } from '../../utils/liveView';
-import BackButton from '../BackButton';
 import IconButton from '../IconButton';
 import Confetti from '../results/Confetti';
 import Screen from '../Screen';
 import ElapsedTime from './ElapsedTime';
+import FloatingHeader, { FLOATING_HEADER_HEIGHT } from './FloatingHeader';
 import LiveHeaderActions from './LiveHeaderActions';
 import LiveMap from './LiveMap';
+import MapScrim from './MapScrim';
 
 const MAP_HEIGHT_RATIO = 0.36;
-const HEADER_HEIGHT = sizes.touchTarget + 2 * spacing.sm;
 
 /**
  * The frame of plain and race mode: a map that scrolls away under a floating header.
@@ -32,15 +28,9 @@ export default function MapLayout({ live, inputBottom, footer, onOpenSheet, chil
   const navigation = useNavigation();
   const insets = useSafeAreaInsets();
   const mapHeight = Math.round(useWindowDimensions().height * MAP_HEIGHT_RATIO);
-  const headerBottom = insets.top + HEADER_HEIGHT;
-  const panelOffset = mapHeight - headerBottom;
-
+  const headerBottom = insets.top + FLOATING_HEADER_HEIGHT;
+  const { handleScroll, backdropStyle } = useHeaderBackdrop();
   const scrollRef = useRef(null);
-  const scrollOffset = useSharedValue(0);
-  const handleScroll = useAnimatedScrollHandler((event) => scrollOffset.set(event.contentOffset.y));
-  const backdropStyle = useAnimatedStyle(() => ({
-    opacity: interpolate(scrollOffset.get(), [0, panelOffset], [0, 1], 'clamp'),
-  }));
 
   const [viewportHeight, setViewportHeight] = useState(0);
   useEffect(() => {
@@ -67,9 +57,10 @@ export default function MapLayout({ live, inputBottom, footer, onOpenSheet, chil
             live={live}
             interactive={false}
             fitPoints={listLegPoints(live)}
-            padding={{ top: headerBottom + spacing.gutter, bottom: 36, left: 72, right: 72 }}
+            padding={{ top: headerBottom + spacing.xl, bottom: 28, left: 72, right: 72 }}
             style={{ height: mapHeight }}
           />
+          <MapScrim height={headerBottom + spacing.md} />
           {myTeam && myTeam === winnerTeam && <Confetti height={mapHeight} />}
           <IconButton
             icon={Maximize2}
@@ -80,38 +71,18 @@ export default function MapLayout({ live, inputBottom, footer, onOpenSheet, chil
         </View>
         <View style={styles.panel}>{children}</View>
       </Animated.ScrollView>
-      <View style={[styles.header, { paddingTop: insets.top + spacing.sm }]}>
-        <Animated.View style={[styles.backdrop, backdropStyle]} />
-        <BackButton kind="down" />
-        <View style={styles.time}>
-          <ElapsedTime crawl={crawl} stoppedAt={myTeam?.finishedAt} />
-        </View>
-        <LiveHeaderActions crawlId={crawl.id} onOpenSheet={onOpenSheet} />
-      </View>
+      <FloatingHeader
+        back="down"
+        backdropStyle={backdropStyle}
+        right={<LiveHeaderActions crawlId={crawl.id} onOpenSheet={onOpenSheet} />}
+      >
+        <ElapsedTime crawl={crawl} stoppedAt={myTeam?.finishedAt} />
+      </FloatingHeader>
     </Screen>
   );
 }
 
 const styles = StyleSheet.create({
-  header: {
-    position: 'absolute',
-    top: 0,
-    left: 0,
-    right: 0,
-    flexDirection: 'row',
-    alignItems: 'center',
-    gap: spacing.sm,
-    paddingHorizontal: spacing.gutter,
-    paddingBottom: spacing.sm,
-  },
-  backdrop: {
-    position: 'absolute',
-    inset: 0,
-    borderBottomWidth: 1,
-    borderBottomColor: colors.border,
-    backgroundColor: colors.background,
-  },
-  time: { flex: 1, alignItems: 'flex-start' },
   expand: { position: 'absolute', right: spacing.gutter, bottom: 28 },
   panel: {
     gap: spacing.md,

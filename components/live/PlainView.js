@@ -12,7 +12,7 @@ import StopTrack from './StopTrack';
 import WrapUpButton from './WrapUpButton';
 
 export default function PlainView({ live, onOpenSheet }) {
-  const { crawl, stops, groupStop, nextStop } = live;
+  const { crawl, stops, groupStop, currentStop } = live;
   const footer = live.checkInStop ? (
     <CheckInFooter live={live} />
   ) : (
@@ -21,11 +21,11 @@ export default function PlainView({ live, onOpenSheet }) {
 
   return (
     <MapLayout live={live} footer={footer} onOpenSheet={onOpenSheet}>
-      <StopTrack stops={stops} nextStop={nextStop} />
+      <StopTrack stops={stops} currentStop={currentStop} />
       <ConnectionBanner crawlId={crawl.id} />
       <StopCard
         overline={groupStop ? `At stop ${groupStop.order} of ${stops.length}` : 'Meet at stop 1'}
-        stop={groupStop ?? nextStop}
+        stop={currentStop}
         usersById={live.usersById}
         memberCount={live.members.length}
       />

@@ -3,13 +3,13 @@ import { useNavigation } from '@react-navigation/native';
 import { colors } from '../../styles';
 import { formatVisit, isClosedAhead } from '../../utils/liveSchedule';
 import { getStopStatus } from '../../utils/liveView';
+import StopBadge from '../crawls/StopBadge';
 import ListRow from '../ListRow';
 import RowGroup from '../RowGroup';
 import SectionLabel from '../SectionLabel';
-import StopNumber from './StopNumber';
 
 /** The whole route: arrival times, or in a race the clues unlocked so far. */
-export default function StopList({ live: { crawl, stops, nextStop } }) {
+export default function StopList({ live: { crawl, stops, currentStop } }) {
   const navigation = useNavigation();
   const isRace = crawl.mode === 'race';
 
@@ -20,7 +20,13 @@ export default function StopList({ live: { crawl, stops, nextStop } }) {
         {stops.map((stop) => (
           <ListRow
             key={stop.id}
-            left={<StopNumber stop={stop} status={getStopStatus(stop, nextStop)} />}
+            left={
+              <StopBadge
+                number={stop.order}
+                isHidden={stop.isHidden}
+                status={getStopStatus(stop, currentStop)}
+              />
+            }
             title={stop.bar?.name ?? `Stop ${stop.order}`}
             subtitle={isRace ? describeClue(stop) : formatVisit(stop)}
             subtitleColor={!isRace && isClosedAhead(stop) ? colors.warning : colors.textMuted}

@@ -4,13 +4,13 @@ import Animated, { ZoomIn } from 'react-native-reanimated';
 
 import { colors, motion, radius, shadows } from '../../styles';
 import { getStopStatus } from '../../utils/liveView';
-import StopNumber from './StopNumber';
+import StopBadge from '../crawls/StopBadge';
 
-// On a longer route only the next stop keeps its label, so that 18 stops fit in 280 pt.
+// On a longer route only the current stop keeps its label, so that 18 stops fit in 280 pt.
 const MAX_LABELLED_STOP_COUNT = 7;
 
-/** The route as a row of discs: done, next and still to come. */
-export default function StopTrack({ stops, nextStop }) {
+/** The route as a row of discs: done, current and still to come. */
+export default function StopTrack({ stops, currentStop }) {
   const reachedCount = stops.filter((stop) => stop.isReached).length;
   const isCompact = stops.length > MAX_LABELLED_STOP_COUNT;
 
@@ -22,7 +22,7 @@ export default function StopTrack({ stops, nextStop }) {
       style={styles.track}
     >
       {stops.map((stop, index) => {
-        const status = getStopStatus(stop, nextStop);
+        const status = getStopStatus(stop, currentStop);
         const isTravelled = status === 'done' || status === 'current';
         return (
           <Fragment key={stop.id}>
@@ -31,8 +31,9 @@ export default function StopTrack({ stops, nextStop }) {
               {isCompact && status !== 'current' ? (
                 <View style={[styles.dot, status === 'done' && styles.travelled]} />
               ) : (
-                <StopNumber
-                  stop={stop}
+                <StopBadge
+                  number={stop.order}
+                  isHidden={stop.isHidden}
                   status={status}
                   style={status === 'current' && styles.current}
                 />

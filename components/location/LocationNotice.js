@@ -1,14 +1,14 @@
 import LocateFixed from 'lucide-react-native/icons/locate-fixed';
 import LocateOff from 'lucide-react-native/icons/locate-off';
 
-import { LOCATION_PERMISSION_MESSAGES } from '../../constants/locationPermissions';
+import { getLocationPermissionMessage } from '../../constants/locationPermissions';
 import { useLocationPermission } from '../../hooks/useLocationPermission';
 import Banner from '../Banner';
 
 /** Explains a missing location permission and offers the system prompt or Settings. */
-export default function LocationNotice({ style }) {
+export default function LocationNotice({ purpose = 'check in', style }) {
   const { permission, requestPermission, openSettings } = useLocationPermission();
-  const message = LOCATION_PERMISSION_MESSAGES[permission];
+  const message = getLocationPermissionMessage(permission, purpose);
   if (!message) return null;
 
   const bannerProps =

@@ -13,9 +13,9 @@ import { getStopStatus } from '../../utils/liveView';
 import BarPickerSheet from '../bars/BarPickerSheet';
 import Button from '../Button';
 import ConfirmSheet from '../ConfirmSheet';
+import StopBadge from '../crawls/StopBadge';
 import IconButton from '../IconButton';
 import ListRow from '../ListRow';
-import StopNumber from '../live/StopNumber';
 import Sheet from '../Sheet';
 import Text from '../Text';
 import SwapPicker from './SwapPicker';
@@ -23,7 +23,7 @@ import SwapPicker from './SwapPicker';
 const getStopName = (stop) => stop.bar?.name ?? `stop ${stop.order}`;
 
 /** The organiser replaces, drops or adds a stop of the live crawl. */
-export default function PlanSheet({ live: { crawl, stops, nextStop, canChooseBars }, onClose }) {
+export default function PlanSheet({ live: { crawl, stops, currentStop, canChooseBars }, onClose }) {
   const addStop = useAddStop(crawl.id);
   const replaceStopBar = useReplaceStopBar(crawl.id);
   const { showError } = useToast();
@@ -64,7 +64,13 @@ export default function PlanSheet({ live: { crawl, stops, nextStop, canChooseBar
           <ListRow
             key={stop.id}
             divider
-            left={<StopNumber stop={stop} status={getStopStatus(stop, nextStop)} />}
+            left={
+              <StopBadge
+                number={stop.order}
+                isHidden={stop.isHidden}
+                status={getStopStatus(stop, currentStop)}
+              />
+            }
             title={stop.bar?.name ?? `Stop ${stop.order}`}
             subtitle={stop.arrivalAt && formatVisit(stop)}
             subtitleColor={isClosedAhead(stop) ? colors.warning : colors.textMuted}

@@ -11,13 +11,6 @@ import AvatarColorPicker from './AvatarColorPicker';
 const MAX_DISPLAY_NAME_LENGTH = 40;
 const MAX_USERNAME_LENGTH = 20;
 
-/** Returns why `profile` cannot be submitted, or undefined. The server checks the other rules. */
-export function getIncompleteReason({ displayName, username }) {
-  if (!displayName.trim()) return 'Enter your name to continue.';
-  if (!username.trim()) return 'Choose a username to continue.';
-  return undefined;
-}
-
 function getInvalidField(error) {
   const code = getErrorCode(error) ?? '';
   if (code.includes('username')) return 'username';

@@ -16,7 +16,6 @@ import Skeleton from '../Skeleton';
 import Tag from '../Tag';
 import Text from '../Text';
 import StatRow from './StatRow';
-import VisitedBarsMap from './VisitedBarsMap';
 
 /** The top of the Profile tab. `stats` is the query of the user's ProfileStats. */
 export default function ProfileSummary({ user, stats }) {
@@ -66,12 +65,6 @@ export default function ProfileSummary({ user, stats }) {
         />
       )}
       <FriendsRow onPress={() => navigation.navigate('Friends')} />
-      {stats.data?.visitedBars.length > 0 && (
-        <VisitedBarsMap
-          bars={stats.data.visitedBars}
-          onPress={() => navigation.navigate('VisitedBars')}
-        />
-      )}
     </>
   );
 }

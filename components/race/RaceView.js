@@ -31,7 +31,7 @@ export default function RaceView({ live, onOpenSheet }) {
       footer={<RaceFooter live={live} onOpenSheet={onOpenSheet} />}
       onOpenSheet={onOpenSheet}
     >
-      {myTeam && <StopTrack stops={live.stops} nextStop={live.nextStop} />}
+      {myTeam && <StopTrack stops={live.stops} currentStop={live.currentStop} />}
       <ConnectionBanner crawlId={crawl.id} />
       {myTeam && <FreezeBanner live={live} />}
       <View

@@ -9,7 +9,7 @@ import Avatar from '../Avatar';
 import Button from '../Button';
 import ConfirmSheet from '../ConfirmSheet';
 import ListRow from '../ListRow';
-import RowGroup from '../RowGroup';
+import PagedRowGroup from '../live/PagedRowGroup';
 import Sheet from '../Sheet';
 
 /** A team's members. The organiser can reveal its stop and withdraw a racer. */
@@ -31,29 +31,34 @@ export default function TeamSheet({ live, teamId, onClose }) {
       subtitle={`${team.progress} of ${stops.length} stops · ${formatCount(team.sabotageLeft, 'sabotage')} left`}
       onClose={onClose}
     >
-      <RowGroup>
-        {team.users.length === 0 && <ListRow title="Nobody is on this team" />}
-        {team.users.map((user) => (
-          <ListRow
-            key={user.id}
-            left={<Avatar user={user} size={36} />}
-            title={user.id === userId ? 'You' : user.displayName}
-            subtitle={team.missingUserIds.includes(user.id) && 'Not at the final stop yet'}
-            subtitleColor={colors.warning}
-            actions={
-              canManage && (
-                <Button
-                  compact
-                  variant="text"
-                  label="Withdraw"
-                  aria-label={`Withdraw ${user.displayName}`}
-                  onPress={() => setUserToWithdraw(user)}
-                />
-              )
-            }
-          />
-        ))}
-      </RowGroup>
+      {team.users.length === 0 ? (
+        <ListRow card title="Nobody is on this team" />
+      ) : (
+        <PagedRowGroup
+          items={team.users}
+          isPinned={(user) => team.missingUserIds.includes(user.id)}
+          renderRow={(user) => (
+            <ListRow
+              key={user.id}
+              left={<Avatar user={user} size={36} />}
+              title={user.id === userId ? 'You' : user.displayName}
+              subtitle={team.missingUserIds.includes(user.id) && 'Not at the final stop yet'}
+              subtitleColor={colors.warning}
+              actions={
+                canManage && (
+                  <Button
+                    compact
+                    variant="text"
+                    label="Withdraw"
+                    aria-label={`Withdraw ${user.displayName}`}
+                    onPress={() => setUserToWithdraw(user)}
+                  />
+                )
+              }
+            />
+          )}
+        />
+      )}
       {canManage && team.isCurrentStopHidden && (
         <Button
           icon={Eye}

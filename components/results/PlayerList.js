@@ -1,31 +1,23 @@
-import { useState } from 'react';
-import { StyleSheet } from 'react-native';
-
-import { colors, spacing } from '../../styles';
+import { colors } from '../../styles';
 import { formatCount, formatSignedNumber } from '../../utils/format';
-import { formatAgainstPar } from '../../utils/golf';
+import { formatGolfResult } from '../../utils/golf';
 import { findTeam } from '../../utils/liveView';
 import Avatar from '../Avatar';
-import Button from '../Button';
 import ListRow from '../ListRow';
-import RowGroup from '../RowGroup';
+import PagedRowGroup from '../live/PagedRowGroup';
 import Tag from '../Tag';
 import Rank from './Rank';
 
 const INITIAL_ROW_COUNT = 5;
-const PAGE_SIZE = 25;
 
 /** The players, best first, with the points that each earned. The user's row is always shown. */
 export default function PlayerList({ crawl, players, userId }) {
-  const [rowLimit, setRowLimit] = useState(INITIAL_ROW_COUNT);
-  const visiblePlayers = players.filter(
-    (player, index) => index < rowLimit || player.userId === userId,
-  );
-  const hiddenCount = players.length - visiblePlayers.length;
-
   return (
-    <RowGroup>
-      {visiblePlayers.map((player) => (
+    <PagedRowGroup
+      items={players}
+      initialCount={INITIAL_ROW_COUNT}
+      isPinned={(player) => player.userId === userId}
+      renderRow={(player) => (
         <ListRow
           key={player.userId}
           testID="player-result"
@@ -39,24 +31,13 @@ export default function PlayerList({ crawl, players, userId }) {
           subtitle={describePlayer(crawl, player)}
           right={<Tag label={`${formatSignedNumber(player.points)} pts`} color={colors.points} />}
         />
-      ))}
-      {hiddenCount > 0 && (
-        <Button
-          compact
-          variant="text"
-          label={`Show more (${hiddenCount})`}
-          style={styles.more}
-          onPress={() => setRowLimit(rowLimit + PAGE_SIZE)}
-        />
       )}
-    </RowGroup>
+    />
   );
 }
 
 function describePlayer(crawl, { golfScore, teamId, checkInCount, challengeCount }) {
-  if (crawl.mode === 'golf') {
-    return golfScore === 0 ? 'Level par' : `${formatAgainstPar(golfScore)} par`;
-  }
+  if (crawl.mode === 'golf') return formatGolfResult(golfScore);
   return [
     findTeam(crawl.teams, teamId)?.name,
     formatCount(checkInCount, 'check-in'),
@@ -65,7 +46,3 @@ function describePlayer(crawl, { golfScore, teamId, checkInCount, challengeCount
     .filter(Boolean)
     .join(' · ');
 }
-
-const styles = StyleSheet.create({
-  more: { paddingVertical: spacing.xs },
-});

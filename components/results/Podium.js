@@ -50,7 +50,7 @@ function Step({ name, rank, color, users, score, isWinner }) {
         style={[styles.block, { minHeight: HEIGHTS_BY_RANK[rank] }]}
       >
         <Text variant="largeTitle">{rank}</Text>
-        <Text variant="smallStrong" maxFontSizeMultiplier={1.3}>
+        <Text variant="captionStrong" align="center" maxFontSizeMultiplier={1.3}>
           {score}
         </Text>
       </LinearGradient>

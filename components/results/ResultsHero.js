@@ -1,15 +1,14 @@
-import Share2 from 'lucide-react-native/icons/share-2';
 import { useEffect } from 'react';
-import { AccessibilityInfo, StyleSheet, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
+import useAnnouncement from '../../hooks/useAnnouncement';
 import { colors, spacing } from '../../styles';
 import { formatDate } from '../../utils/format';
 import { playSuccessHaptic } from '../../utils/haptics';
 import { formatHeadline } from '../../utils/results';
 import AvatarStack from '../AvatarStack';
-import Header from '../Header';
-import IconButton from '../IconButton';
+import { FLOATING_HEADER_HEIGHT } from '../live/FloatingHeader';
 import Text from '../Text';
 import Confetti from './Confetti';
 import Glow from './Glow';
@@ -18,26 +17,22 @@ import RouteSketch from './RouteSketch';
 
 const MAX_DISPLAY_LENGTH = 18;
 
-export default function ResultsHero({ results, standings, onShare }) {
+export default function ResultsHero({ results, standings }) {
   const { crawl, players } = results;
   const insets = useSafeAreaInsets();
   const headline = formatHeadline(results, standings);
   const hasWinner = standings.some(({ isWinner }) => isWinner);
   const hasPodium = crawl.mode !== 'plain' && standings.length > 1;
 
+  useAnnouncement(`Results. ${headline}`);
   useEffect(() => {
-    AccessibilityInfo.announceForAccessibility(`Results. ${headline}`);
     if (hasWinner) playSuccessHaptic();
-  }, [headline, hasWinner]);
+  }, [hasWinner]);
 
   return (
-    <View style={{ paddingTop: insets.top }}>
+    <View style={{ paddingTop: insets.top + FLOATING_HEADER_HEIGHT }}>
       <Glow />
       {(hasWinner || crawl.mode === 'plain') && <Confetti height={insets.top + 230} />}
-      <Header
-        back="close"
-        right={<IconButton icon={Share2} label="Share the night" onPress={onShare} />}
-      />
       <View style={styles.content}>
         <Text variant="overline" color={colors.textAccent} align="center">
           {crawl.title}

@@ -1,6 +1,6 @@
 import Share2 from 'lucide-react-native/icons/share-2';
 import { useRef } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { useShareView } from '../../hooks/useResults';
 import useToast from '../../hooks/useToast';
@@ -16,11 +16,14 @@ import Figures from './Figures';
 import Glow from './Glow';
 import RouteSketch from './RouteSketch';
 
+const SKETCH_HEIGHT_RATIO = 0.25;
+
 /** Previews the picture of the night and hands exactly that view to the share sheet. */
 export default function ShareSheet({ results, standings, onClose }) {
   const pictureRef = useRef(null);
   const shareView = useShareView(pictureRef);
   const { showError } = useToast();
+  const { height: windowHeight } = useWindowDimensions();
   const { crawl } = results;
 
   return (
@@ -41,7 +44,10 @@ export default function ShareSheet({ results, standings, onClose }) {
             </Text>
             <Text variant="largeTitle">{formatHeadline(results, standings)}</Text>
           </View>
-          <RouteSketch stops={crawl.stops} height={144} />
+          <RouteSketch
+            stops={crawl.stops}
+            height={Math.round(windowHeight * SKETCH_HEIGHT_RATIO)}
+          />
           <Figures results={results} />
           <Text variant="caption" muted align="center">
             Route © OpenStreetMap contributors

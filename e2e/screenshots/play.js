@@ -1,4 +1,5 @@
 const { checkIn, createCrawl, createFriendship, offsetNorth, signIn } = require('../support/api');
+const { createPhotos, uploadPhoto } = require('../support/photos');
 const {
   checkInAtEach,
   createLateCrawl,
@@ -77,7 +78,10 @@ module.exports = {
 
     await mia.api.put(`/crawls/${crawl.id}/roll-call`, { status: 'home' });
     await checkInAtEach(alex, bars.slice(2));
+    for (const jpeg of await createPhotos(3)) await uploadPhoto(mia, crawl, jpeg);
     await captureResults(phone, alex, crawl, 'results-plain');
+    await scrollTo(phone, 'Photos');
+    await phone.capture('results-photos');
     await captureSheet(phone, 'home-safe', /Home safe/);
   },
 

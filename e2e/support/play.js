@@ -2,6 +2,7 @@ const { HELSINKI, checkIn, createCrawl, createUser, listBars } = require('./api'
 
 const MS_PER_MINUTE = 60_000;
 const MAX_STOP_MINUTES = 120;
+const STOP_COUNTS = [1, 2, 3, 4, 5];
 
 const createUsers = (...displayNames) => Promise.all(displayNames.map((name) => createUser(name)));
 
@@ -17,32 +18,46 @@ async function listAlwaysUsableBars(user, count) {
   return route.barIds.map((barId) => bars.find(({ id }) => id === barId));
 }
 
-/** Finds a bar that is closed after `stopCount` stops of MAX_STOP_MINUTES, at any time of day. */
-async function findClosedBar(user) {
-  const bars = await listBars(user, Infinity);
-  for (const stopCount of [1, 2, 3, 4]) {
-    const usableIds = new Set();
-    for (const offsetMinutes of [0, 20, 40]) {
+/** For each of `offsetsMinutes` after `stopCount` longest stops, the ids of the bars not closed. */
+function listUsableBarIds(user, stopCount, offsetsMinutes) {
+  return Promise.all(
+    offsetsMinutes.map(async (offsetMinutes) => {
       const minutes = stopCount * MAX_STOP_MINUTES + offsetMinutes;
       const openAt = new Date(Date.now() + minutes * MS_PER_MINUTE).toISOString();
       const { items } = await user.api.get('/bars', { ...HELSINKI, radius: 2000, openAt });
-      items.forEach(({ id }) => usableIds.add(id));
-    }
-    const closedBar = bars.find(({ id }) => !usableIds.has(id));
-    if (closedBar) return { closedBar, stopCount };
-  }
-  throw new Error('No bar in central Helsinki is closed in the next 8 hours.');
+      return new Set(items.map(({ id }) => id));
+    }),
+  );
 }
 
-/** A live crawl whose organiser reached stop 1 late, and whose last bar will be closed. */
+/**
+ * Finds a bar that is closed after `stopCount` stops of MAX_STOP_MINUTES and open after another
+ * count of STOP_COUNTS, at any time of day.
+ */
+async function findClosedBar(user) {
+  const bars = await listBars(user, Infinity);
+  const slots = await Promise.all(
+    STOP_COUNTS.map((stopCount) => listUsableBarIds(user, stopCount, [0, 30, 60])),
+  );
+  const isOpenInSomeSlot = ({ id }) => slots.some((idSets) => idSets.every((ids) => ids.has(id)));
+  for (const [index, idSets] of slots.entries()) {
+    const isClosed = ({ id }) => !idSets.some((ids) => ids.has(id));
+    const closedBar = bars.find((bar) => isClosed(bar) && isOpenInSomeSlot(bar));
+    if (closedBar) return { closedBar, stopCount: STOP_COUNTS[index] };
+  }
+  throw new Error('No bar in central Helsinki opens or closes in the next 10 hours.');
+}
+
+/** A live crawl whose organiser reached stop 1 late, and whose `closedBar` will be closed. */
 async function createLateCrawl(organiser) {
   const { closedBar, stopCount } = await findClosedBar(organiser);
-  const bars = [...(await listAlwaysUsableBars(organiser, stopCount)), closedBar];
+  const usableBars = await listAlwaysUsableBars(organiser, STOP_COUNTS.length);
+  const bars = usableBars.toSpliced(stopCount, 0, closedBar);
   const stops = bars.map(() => ({ minutes: MAX_STOP_MINUTES }));
   const startAt = new Date(Date.now() - 25 * MS_PER_MINUTE).toISOString();
   const crawl = await createCrawl(organiser, { bars, stops, startAt });
   await checkIn(organiser, bars[0]);
-  return crawl;
+  return { ...crawl, closedBar };
 }
 
 async function checkInAtEach(user, bars) {
