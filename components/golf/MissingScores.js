@@ -3,7 +3,7 @@ import Avatar from '../Avatar';
 import Banner from '../Banner';
 import Button from '../Button';
 import ListRow from '../ListRow';
-import RowGroup from '../RowGroup';
+import PagedRowGroup from '../live/PagedRowGroup';
 
 /** Lists who lacks which scores before the crawl ends, with a way to fill them in. */
 export default function MissingScores({ live: { golf, stops, usersById, userId }, onFillIn }) {
@@ -13,8 +13,9 @@ export default function MissingScores({ live: { golf, stops, usersById, userId }
   return (
     <>
       <Banner tone="warning" message={`A missing score counts as ${SKIP_PENALTY} over par.`} />
-      <RowGroup>
-        {entries.map(({ row, missingStops }) => {
+      <PagedRowGroup
+        items={entries}
+        renderRow={({ row, missingStops }) => {
           const user = usersById[row.userId];
           return (
             <ListRow
@@ -35,8 +36,8 @@ export default function MissingScores({ live: { golf, stops, usersById, userId }
               }
             />
           );
-        })}
-      </RowGroup>
+        }}
+      />
     </>
   );
 }

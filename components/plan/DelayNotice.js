@@ -54,7 +54,7 @@ function ClosedStopActions({ live: { crawl, stops, suggestedStopIds }, stop }) {
   const reorderStops = useReorderStops(crawl.id);
   const { showError } = useToast();
   const [isPicking, setIsPicking] = useState(false);
-  const swapFor = (bar) =>
+  const swapBar = (bar) =>
     replaceStopBar.mutate({ stopId: stop.id, barId: bar.id }, { onError: showError });
 
   return (
@@ -76,7 +76,7 @@ function ClosedStopActions({ live: { crawl, stops, suggestedStopIds }, stop }) {
           icon={ArrowLeftRight}
           label={`Swap for ${suggestedBar.name}`}
           loading={replaceStopBar.isPending}
-          onPress={() => swapFor(suggestedBar)}
+          onPress={() => swapBar(suggestedBar)}
         />
       )}
       {suggestedBar?.openStatus === 'unknown' && (
@@ -89,7 +89,7 @@ function ClosedStopActions({ live: { crawl, stops, suggestedStopIds }, stop }) {
         <SwapPicker
           stop={stop}
           stops={stops}
-          onSelect={swapFor}
+          onSelect={swapBar}
           onClose={() => setIsPicking(false)}
         />
       )}

@@ -22,7 +22,7 @@ export default function RouteSketch({ stops, height }) {
 
   const size = { width, height };
   const camera = fitCamera(getRegionContaining(routePoints, MIN_RADIUS_M), size, PADDING);
-  function toCanvas(point) {
+  function projectToCanvas(point) {
     const { x, y } = projectPoint(point);
     return {
       x: (x - camera.x) * camera.scale + size.width / 2,
@@ -31,7 +31,7 @@ export default function RouteSketch({ stops, height }) {
   }
   const line = {
     points: routePoints
-      .map(toCanvas)
+      .map(projectToCanvas)
       .map(({ x, y }) => `${x},${y}`)
       .join(' '),
     fill: 'none',
@@ -55,7 +55,7 @@ export default function RouteSketch({ stops, height }) {
             <Polyline {...line} strokeWidth={4} />
           </Svg>
           {visibleStops.map(({ id, order, bar }) => {
-            const { x, y } = toCanvas(bar);
+            const { x, y } = projectToCanvas(bar);
             return (
               <StopBadge key={id} number={order} style={[styles.badge, { left: x, top: y }]} />
             );
