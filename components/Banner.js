@@ -4,7 +4,7 @@ import Info from 'lucide-react-native/icons/info';
 import Snowflake from 'lucide-react-native/icons/snowflake';
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import X from 'lucide-react-native/icons/x';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import useAnnouncement from '../hooks/useAnnouncement';
 import { colors, getTint, radius, sizes, spacing } from '../styles';
 import IconButton from './IconButton';
@@ -19,6 +19,9 @@ export const TONES = {
   frozen: { color: colors.frozen, icon: Snowflake },
 };
 
+// With less room than this at the default text size, the action moves below the message.
+const MIN_MESSAGE_WIDTH = 120;
+
 /** An inline message. `tone` is a key of TONES. */
 export default function Banner({
   message,
@@ -30,19 +33,27 @@ export default function Banner({
   style,
 }) {
   const { color } = TONES[tone];
+  const { fontScale } = useWindowDimensions();
   useAnnouncement(tone === 'danger' && message);
 
   return (
     <View style={[styles.banner, { backgroundColor: getTint(color) }, style]}>
       <Icon size={18} color={color} />
-      <Text role="alert" variant="smallStrong" color={color} style={styles.message}>
-        {message}
-      </Text>
-      {actionLabel ? (
-        <Touchable onPress={onAction} style={styles.action}>
-          <Text variant="smallStrong">{actionLabel}</Text>
-        </Touchable>
-      ) : null}
+      <View style={styles.content}>
+        <Text
+          role="alert"
+          variant="smallStrong"
+          color={color}
+          style={[styles.message, { flexBasis: MIN_MESSAGE_WIDTH * fontScale }]}
+        >
+          {message}
+        </Text>
+        {actionLabel ? (
+          <Touchable onPress={onAction} style={styles.action}>
+            <Text variant="smallStrong">{actionLabel}</Text>
+          </Touchable>
+        ) : null}
+      </View>
       {onDismiss && (
         <IconButton
           icon={X}
@@ -66,7 +77,14 @@ const styles = StyleSheet.create({
     paddingHorizontal: spacing.md,
     borderRadius: radius.tile,
   },
-  message: { flex: 1, paddingVertical: spacing.md },
+  content: {
+    flex: 1,
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    columnGap: spacing.sm,
+  },
+  message: { flexGrow: 1, flexShrink: 1, paddingVertical: spacing.md },
   action: {
     minHeight: sizes.touchTarget,
     minWidth: sizes.touchTarget,
