@@ -4,12 +4,12 @@ import MapView from 'react-native-maps';
 import { useReducedMotion } from 'react-native-reanimated';
 
 import { colors } from '../../styles';
-import { fromLatLng, fromNativeRegion, toNativeRegion } from './coordinates';
+import { fromNativeRegion, toNativeRegion } from './coordinates';
 import { googleMapStyle } from './googleMapStyle';
 
 const CAMERA_ANIMATION_MS = 300;
 
-export default function NativeMapView({ region, interactive, onRegionChange, onPress, children }) {
+export default function NativeMapView({ region, interactive, onRegionChange, children }) {
   const mapRef = useRef(null);
   const appliedRegionRef = useRef(region);
   const [initialRegion] = useState(() => toNativeRegion(region));
@@ -45,11 +45,6 @@ export default function NativeMapView({ region, interactive, onRegionChange, onP
       zoomEnabled={interactive}
       onMapReady={() => setIsReady(true)}
       onRegionChangeComplete={(nativeRegion) => onRegionChange?.(fromNativeRegion(nativeRegion))}
-      onPress={({ nativeEvent }) => {
-        if (nativeEvent.action !== 'marker-press') {
-          onPress?.(fromLatLng(nativeEvent.coordinate));
-        }
-      }}
     >
       {children}
     </MapView>

@@ -1,6 +1,6 @@
 export const toLatLng = ({ lat, lon }) => ({ latitude: lat, longitude: lon });
 
-export const fromLatLng = ({ latitude, longitude }) => ({ lat: latitude, lon: longitude });
+const fromLatLng = ({ latitude, longitude }) => ({ lat: latitude, lon: longitude });
 
 export const toNativeRegion = (region) => ({
   ...toLatLng(region),

@@ -8,7 +8,7 @@ import NativeMarker from './NativeMarker';
  *
  * @typedef {object} MapService
  * @property {Function} MapView Fills its parent and moves to `region` whenever that object changes.
- *   Props: `region`, `size`, `interactive`, `onRegionChange(region)`, `onPress(point)`, `children`.
+ *   Props: `region`, `size`, `interactive`, `onRegionChange(region)`, `children`.
  * @property {Function} Marker Centres its children on `point`. A change of `appearanceKey` redraws
  *   them. Props: `point`, `appearanceKey`, `zIndex`, `accessibilityLabel`, `onPress`, `children`.
  * @property {Function} Line Props: `points`, `color`, `width`, `isDashed`.
