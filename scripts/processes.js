@@ -9,6 +9,7 @@ const EXPO_CLI = require.resolve('expo/bin/cli');
 // Online, the CLI contacts expo.dev and exits when it cannot. Nothing here needs that service.
 const EXPO_ENV = { ...process.env, EXPO_OFFLINE: '1', EXPO_NO_TELEMETRY: '1' };
 const POLL_INTERVAL_MS = 200;
+const STOP_TIMEOUT_MS = 30_000;
 
 /** Runs `command` to its end with its output shown, and throws unless it succeeds. */
 function runCommand(command, args, options) {
@@ -43,7 +44,9 @@ function isRunning(child) {
 async function stopProcess(child) {
   if (isRunning(child)) {
     child.kill('SIGTERM');
+    const killTimer = setTimeout(() => child.kill('SIGKILL'), STOP_TIMEOUT_MS);
     await once(child, 'exit');
+    clearTimeout(killTimer);
   }
 }
 
