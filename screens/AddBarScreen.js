@@ -43,7 +43,7 @@ export default function AddBarScreen({ navigation, route }) {
       { name: name.trim(), kind, ...point },
       {
         onSuccess: (bar) => {
-          showToast(`${bar.name} added`);
+          showToast('Bar added');
           discardPrompt.allowLeave();
           if (returnsOnSave) navigation.goBack();
           else navigation.replace('BarDetail', { barId: bar.id });
@@ -69,7 +69,7 @@ export default function AddBarScreen({ navigation, route }) {
     >
       <TextField
         label="Name"
-        placeholder="As it says on the sign"
+        placeholder="As on its sign"
         value={name}
         onChangeText={changeName}
         error={isNameError ? errorMessage : undefined}
@@ -83,7 +83,7 @@ export default function AddBarScreen({ navigation, route }) {
       </Text>
       <ChoiceChips label="Kind" options={BAR_KINDS} value={kind} onChange={setKind} />
       <Text variant="smallStrong" muted>
-        Move the map to put the pin on its door
+        Move the map to pin its door
       </Text>
       <PinPicker initialPoint={{ lat, lon }} onChange={setPoint} style={styles.map} />
       <Text variant="small" muted>

@@ -17,6 +17,7 @@ import QueryList from '../components/QueryList';
 import Screen from '../components/Screen';
 import SegmentedControl from '../components/SegmentedControl';
 import { useCrawlSections } from '../hooks/useCrawlSections';
+import { useIsNarrowScreen } from '../hooks/useIsNarrowScreen';
 import { getCrawlRoute } from '../navigation/crawlRoute';
 
 const SECTION_OPTIONS = [
@@ -46,6 +47,7 @@ const EMPTY_STATES = {
 export default function CrawlsScreen({ navigation }) {
   const [section, setSection] = useState('upcoming');
   const { liveCrawls, query, crawls, refetch } = useCrawlSections(section);
+  const isNarrowScreen = useIsNarrowScreen();
   const openCrawl = (crawl) => navigation.navigate(...getCrawlRoute(crawl));
   const openJoin = () => navigation.navigate('JoinCrawl');
 
@@ -73,7 +75,8 @@ export default function CrawlsScreen({ navigation }) {
             ))}
             <ButtonRow>
               <Button
-                label="New crawl"
+                label={isNarrowScreen ? 'New' : 'New crawl'}
+                aria-label="New crawl"
                 icon={Plus}
                 variant="secondary"
                 onPress={() => navigation.navigate('CrawlEditor')}

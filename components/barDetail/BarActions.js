@@ -1,20 +1,17 @@
 import Plus from 'lucide-react-native/icons/plus';
 import { useState } from 'react';
-import { useWindowDimensions } from 'react-native';
 
 import { useCheckIn } from '../../hooks/useCheckIn';
+import { useIsNarrowScreen } from '../../hooks/useIsNarrowScreen';
 import Button from '../Button';
 import ButtonRow from '../ButtonRow';
 import CheckInButton from '../checkIn/CheckInButton';
 import CheckInHint from '../checkIn/CheckInHint';
 import AddToCrawlSheet from '../crawls/AddToCrawlSheet';
 
-// On a narrower screen the two buttons fit side by side only with the short label.
-const MIN_WIDTH_FOR_LABEL = 360;
-
 /** The pinned actions of Bar Detail: Add to crawl and Check in. */
 export default function BarActions({ bar, lastCheckInAt }) {
-  const { width } = useWindowDimensions();
+  const isNarrowScreen = useIsNarrowScreen();
   const checkIn = useCheckIn({ bar, lastCheckInAt });
   const [isSheetVisible, setIsSheetVisible] = useState(false);
   return (
@@ -22,7 +19,7 @@ export default function BarActions({ bar, lastCheckInAt }) {
       <CheckInHint checkIn={checkIn} />
       <ButtonRow>
         <Button
-          label={width >= MIN_WIDTH_FOR_LABEL ? 'Add to crawl' : 'Add'}
+          label={isNarrowScreen ? 'Add' : 'Add to crawl'}
           aria-label="Add to crawl"
           icon={Plus}
           variant="secondary"

@@ -11,12 +11,17 @@ import WrapRow from '../bars/WrapRow';
 import Tag from '../Tag';
 import Text from '../Text';
 
+const MAX_LARGE_NAME_LENGTH = 30;
+
 /** A bar's name, address, kind, open status, distance from `position` and amenities. */
 export default function BarHeading({ bar, position }) {
   return (
     <View style={styles.heading}>
       <View>
-        <Text role="heading" variant="largeTitle">
+        <Text
+          role="heading"
+          variant={bar.name.length > MAX_LARGE_NAME_LENGTH ? 'heading' : 'largeTitle'}
+        >
           {bar.name}
         </Text>
         {bar.address ? (

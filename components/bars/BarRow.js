@@ -13,6 +13,8 @@ import Text from '../Text';
 // 5 km/h along streets, which are about 1.3 times as long as the straight line.
 const SECONDS_PER_STRAIGHT_METRE = 0.94;
 const MAX_WALK_M = 5000;
+// Larger text would leave the name too little width.
+const MAX_DISTANCE_FONT_SCALE = 1.3;
 
 /** "Pub · Keskuskatu 7". The town, which follows the comma, is the same down a whole list. */
 function describeBar({ kind, address }) {
@@ -43,9 +45,11 @@ function BarRow({ bar, now = getServerTime(), onPress }) {
 function Distance({ distanceM }) {
   return (
     <View style={styles.distance}>
-      <Text variant="smallStrong">{formatDistance(distanceM)}</Text>
+      <Text variant="smallStrong" maxFontSizeMultiplier={MAX_DISTANCE_FONT_SCALE}>
+        {formatDistance(distanceM)}
+      </Text>
       {distanceM <= MAX_WALK_M && (
-        <Text variant="caption" muted>
+        <Text variant="caption" muted maxFontSizeMultiplier={MAX_DISTANCE_FONT_SCALE}>
           {formatDuration(distanceM * SECONDS_PER_STRAIGHT_METRE)}
         </Text>
       )}

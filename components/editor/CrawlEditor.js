@@ -94,7 +94,7 @@ export default function CrawlEditor({ crawlQuery, firstBar }) {
           <EditorMap
             stops={plan.stops}
             route={route}
-            interactive={isPinned}
+            isPinned={isPinned}
             isShortening={actions.isShortening}
             onShorten={actions.shortenRoute}
           />

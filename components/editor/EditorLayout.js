@@ -7,10 +7,12 @@ const MIN_HEIGHT_TO_PIN_MAP = 760;
 
 /**
  * On a tall screen the map is pinned, so it can be panned and stays in view during a reorder. On a
- * short one it scrolls away. `renderMap(isPinned)` returns it, or nothing.
+ * short one, or under large text, it scrolls away.
+ * `renderMap(isPinned)` returns it, or nothing.
  */
 export default function EditorLayout({ header, renderMap, children, ...screenProps }) {
-  const isMapPinned = useWindowDimensions().height >= MIN_HEIGHT_TO_PIN_MAP;
+  const { height, fontScale } = useWindowDimensions();
+  const isMapPinned = height / Math.max(1, fontScale) >= MIN_HEIGHT_TO_PIN_MAP;
   return (
     <Screen
       {...screenProps}

@@ -14,7 +14,7 @@ const MIN_OVERLAY_WIDTH = 108;
 const MIN_STOPS_TO_SHORTEN = 3;
 
 /** The route, to the right of a column with its totals and Shorten. */
-export default function EditorMap({ stops, route, interactive, isShortening, onShorten }) {
+export default function EditorMap({ stops, route, isPinned, isShortening, onShorten }) {
   const [overlayWidth, setOverlayWidth] = useState(MIN_OVERLAY_WIDTH);
   const hasWalk = stops.length > 1;
   const prefix = route?.isEstimate ? '~' : '';
@@ -24,8 +24,8 @@ export default function EditorMap({ stops, route, interactive, isShortening, onS
         stops={stops}
         route={route}
         padding={hasWalk ? { left: overlayWidth + 2 * spacing.gutter } : undefined}
-        interactive={interactive}
-        style={styles.map}
+        interactive={isPinned}
+        style={[styles.map, isPinned && styles.pinnedMap]}
       />
       {route && hasWalk && (
         <View
@@ -49,7 +49,8 @@ export default function EditorMap({ stops, route, interactive, isShortening, onS
 }
 
 const styles = StyleSheet.create({
-  map: { height: 236, borderBottomWidth: 1, borderBottomColor: colors.border },
+  map: { height: 192, borderBottomWidth: 1, borderBottomColor: colors.border },
+  pinnedMap: { height: 236 },
   // The bottom edge clears the map provider's logo.
   overlay: {
     pointerEvents: 'box-none',

@@ -89,6 +89,7 @@ function FriendRow({ crawl, friend }) {
     <ListRow
       title={friend.displayName}
       subtitle={participant?.status === 'declined' ? 'Declined' : `@${friend.username}`}
+      subtitleLineCount={1}
       left={<Avatar user={friend} size={40} />}
       right={!canInvite && <StatusTag participant={participant} />}
       actions={

@@ -15,6 +15,7 @@ export default function ParticipantRow({ crawl, participant, onPress, divider })
     <ListRow
       title={isMe ? `${user.displayName} (you)` : user.displayName}
       subtitle={isRace ? (team?.name ?? 'No team') : `@${user.username}`}
+      subtitleLineCount={1}
       subtitleColor={isRace ? teamColors[team?.color] : undefined}
       left={<Avatar user={user} size={40} />}
       right={

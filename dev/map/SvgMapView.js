@@ -4,7 +4,7 @@ import { Gesture, GestureDetector } from 'react-native-gesture-handler';
 
 import { fitCamera, getVisibleRegion } from '../../utils/mapProjection';
 import StreetLayer from './StreetLayer';
-import { fromScreenPosition, ViewportContext } from './viewport';
+import { ViewportContext } from './viewport';
 
 const MIN_SCALE = 2 ** 10;
 const MAX_SCALE = 2 ** 28;
@@ -27,7 +27,6 @@ export default function SvgMapView({
   size,
   interactive,
   onRegionChange,
-  onPress,
   loadStreetTile,
   children,
 }) {
@@ -54,9 +53,6 @@ export default function SvgMapView({
       Gesture.Pinch().onChange(({ scaleChange }) =>
         moveCamera((current) => zoomCamera(current, scaleChange)),
       ),
-      Gesture.Tap()
-        .maxDistance(6)
-        .onStart((event) => onPress?.(fromScreenPosition(event, viewport))),
     ].map((handler) => handler.runOnJS(true).enabled(interactive)),
   );
 

@@ -16,13 +16,6 @@ export function toScreenPosition(point, { camera, size }) {
   };
 }
 
-export function fromScreenPosition({ x, y }, { camera, size }) {
-  return unprojectPoint({
-    x: camera.x + (x - size.width / 2) / camera.scale,
-    y: camera.y + (y - size.height / 2) / camera.scale,
-  });
-}
-
 export function getPointsPerMetre(camera) {
   const { lat } = unprojectPoint(camera);
   return camera.scale / (EQUATOR_LENGTH_M * Math.cos((lat * Math.PI) / 180));
