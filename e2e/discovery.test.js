@@ -35,10 +35,7 @@ testFlow('acceptance 3: checking in again after 10 minutes is refused', async (o
 
   await phone.tap('Checked in');
 
-  await phone.page
-    .getByRole('alert')
-    .filter({ hasText: /there again in (19|20) min/ })
-    .waitFor();
+  await phone.waitForText(/already checked in at Kaisla\. .* again in (19|20) min/);
   assert.equal((await user.api.get('/me')).pointsTotal, 10);
 });
 
