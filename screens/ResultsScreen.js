@@ -2,7 +2,7 @@ import Images from 'lucide-react-native/icons/images';
 import RotateCcw from 'lucide-react-native/icons/rotate-ccw';
 import Share2 from 'lucide-react-native/icons/share-2';
 import { useState } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import Animated from 'react-native-reanimated';
 
 import Button from '../components/Button';
@@ -31,6 +31,9 @@ import useToast from '../hooks/useToast';
 import { spacing } from '../styles';
 import { listStandings } from '../utils/results';
 
+// In a narrower window the photo count would wrap the footer onto two rows.
+const MIN_PHOTO_COUNT_WINDOW_WIDTH = 370;
+
 export default function ResultsScreen({ navigation, route }) {
   const { crawlId } = route.params;
   const query = useResults(crawlId);
@@ -39,6 +42,7 @@ export default function ResultsScreen({ navigation, route }) {
   const { showError } = useToast();
   const [isSharing, setIsSharing] = useState(false);
   const { handleScroll, backdropStyle } = useHeaderBackdrop();
+  const showsPhotoCount = useWindowDimensions().width >= MIN_PHOTO_COUNT_WINDOW_WIDTH;
   const results = query.data;
 
   if (!results) {
@@ -70,7 +74,7 @@ export default function ResultsScreen({ navigation, route }) {
       )}
       <Button
         icon={Images}
-        label={album.totalCount > 0 ? `Album · ${album.totalCount}` : 'Album'}
+        label={showsPhotoCount && album.totalCount > 0 ? `Album · ${album.totalCount}` : 'Album'}
         onPress={() => openAlbum()}
       />
     </ButtonRow>

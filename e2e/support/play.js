@@ -3,6 +3,8 @@ const { HELSINKI, checkIn, createCrawl, createUser, listBars } = require('./api'
 const MS_PER_MINUTE = 60_000;
 const MAX_STOP_MINUTES = 120;
 const STOP_COUNTS = [1, 2, 3, 4, 5];
+// The earliest and latest arrival and departure, since the walks add up to an hour.
+const VISIT_OFFSETS_MINUTES = [0, 60, MAX_STOP_MINUTES, MAX_STOP_MINUTES + 60];
 
 const createUsers = (...displayNames) => Promise.all(displayNames.map((name) => createUser(name)));
 
@@ -37,11 +39,11 @@ function listUsableBarIds(user, stopCount, offsetsMinutes) {
 async function findClosedBar(user) {
   const bars = await listBars(user, Infinity);
   const slots = await Promise.all(
-    STOP_COUNTS.map((stopCount) => listUsableBarIds(user, stopCount, [0, 30, 60])),
+    STOP_COUNTS.map((stopCount) => listUsableBarIds(user, stopCount, VISIT_OFFSETS_MINUTES)),
   );
   const isOpenInSomeSlot = ({ id }) => slots.some((idSets) => idSets.every((ids) => ids.has(id)));
-  for (const [index, idSets] of slots.entries()) {
-    const isClosed = ({ id }) => !idSets.some((ids) => ids.has(id));
+  for (const [index, [atEarliestArrival, atLatestArrival]] of slots.entries()) {
+    const isClosed = ({ id }) => !atEarliestArrival.has(id) && !atLatestArrival.has(id);
     const closedBar = bars.find((bar) => isClosed(bar) && isOpenInSomeSlot(bar));
     if (closedBar) return { closedBar, stopCount: STOP_COUNTS[index] };
   }
