@@ -11,17 +11,17 @@ import (
 	"gorm.io/gorm/clause"
 
 	"hopline/internal/crawlstore"
-	"hopline/internal/friend"
 	"hopline/internal/model"
 	"hopline/internal/rules"
 )
 
-// Filter holds what one viewer may not see in their own and their friends' races.
+// Filter holds what one viewer may not see in any race.
 type Filter struct {
-	// HiddenStopIDs lists the stops whose bar is withheld from the viewer.
+	// HiddenStopIDs lists the withheld stops of the viewer's own races.
 	HiddenStopIDs []uuid.UUID
 
-	liveRaces []liveRace
+	liveRaces  []liveRace
+	otherRaces otherRaces
 }
 
 type liveRace struct {
@@ -32,25 +32,18 @@ type liveRace struct {
 	rivalUserIDs  []uuid.UUID
 }
 
-// raceIDsSQL selects the viewer's unfinished races and the live races of their friends. The
-// condition on participants.finished_at keeps the work independent of how many crawls they have finished.
-const raceIDsSQL = `
-	SELECT crawls.id FROM participants JOIN crawls ON crawls.id = crawl_id
-	WHERE user_id = ANY (ARRAY(?)) AND participants.finished_at IS NULL AND mode = 'race'
-		AND (state = 'live' OR (state <> 'finished' AND user_id = ?))`
-
-// LoadFilter returns the filter of viewerID at now. It costs one query while neither the viewer nor
-// a friend is in an unfinished race. Anyone can still join a live race, so a user who is not in it
-// sees what a member without a team does.
+// LoadFilter returns the filter of viewerID at now. It costs one query for a viewer who has no
+// unfinished race.
 func LoadFilter(db *gorm.DB, viewerID uuid.UUID, now time.Time) (Filter, error) {
 	var crawls []model.Crawl
 	err := db.Scopes(crawlstore.PreloadProgress).
-		Where("id IN ("+raceIDsSQL+")", friend.SelectSelfAndFriendIDs(viewerID), viewerID).
+		Where("id IN (SELECT crawl_id FROM participants WHERE user_id = ? AND finished_at IS NULL)", viewerID).
+		Where("mode = 'race' AND state <> 'finished'").
 		Find(&crawls).Error
 	if err != nil {
 		return Filter{}, fmt.Errorf("load the unfinished races of user %s: %w", viewerID, err)
 	}
-	var filter Filter
+	filter := Filter{otherRaces: otherRaces{viewerID: viewerID, startedAfter: now.Add(-rules.MaxLiveDuration)}}
 	for index := range crawls {
 		crawl := &crawls[index]
 		if !rules.IsOverdue(crawl, now) {
@@ -83,7 +76,7 @@ func (f *Filter) addRace(crawl *model.Crawl, visibility rules.Visibility) {
 // see. Earlier check-ins at a hidden bar stay visible, because their absence would betray it.
 // table is the table's name or alias; it is interpolated into SQL and must be a constant.
 func (f Filter) MatchCheckIns(table string) clause.Expr {
-	condition := gorm.Expr("TRUE")
+	condition := f.otherRaces.matchCheckIns(table)
 	for _, race := range f.liveRaces {
 		condition = gorm.Expr(
 			fmt.Sprintf("? AND NOT (%[1]s.bar_id IN ? AND %[1]s.user_id IN ? AND (%[1]s.occurred_at >= ? OR %[1]s.crawl_id IS NOT DISTINCT FROM ?))", table),
@@ -95,7 +88,7 @@ func (f Filter) MatchCheckIns(table string) clause.Expr {
 // MatchPhotos is MatchCheckIns for the rows of photos. It tests bar_id too, because dropping
 // a stop clears stop_id.
 func (f Filter) MatchPhotos(table string) clause.Expr {
-	condition := gorm.Expr("TRUE")
+	condition := f.otherRaces.matchPhotos(table)
 	for _, race := range f.liveRaces {
 		condition = gorm.Expr(
 			fmt.Sprintf("? AND (%[1]s.crawl_id <> ? OR (%[1]s.stop_id IN ? OR %[1]s.bar_id IN ?) IS NOT TRUE)", table),
