@@ -58,7 +58,7 @@ CREATE TABLE places (
 CREATE INDEX places_town_location_idx ON places USING gist (point(lon, lat)) WHERE kind = 'town';
 
 -- Every folded name of a place. The C collation lets the indexes serve prefix ranges. A name with
--- one typo keeps either its first or its second half, so one of the two indexes finds it.
+-- one typo keeps its length within one, and its first or second half, so the head or tail index finds it.
 CREATE TABLE place_names (
     search_name text COLLATE "C" NOT NULL,
     place_id    text COLLATE "C" NOT NULL REFERENCES places ON DELETE CASCADE,
@@ -69,7 +69,8 @@ CREATE TABLE place_names (
     lon         double precision NOT NULL,
     PRIMARY KEY (search_name, place_id)
 );
-CREATE INDEX place_names_reversed_idx ON place_names (reverse(search_name));
+CREATE INDEX place_names_head_idx ON place_names (length(search_name), search_name);
+CREATE INDEX place_names_tail_idx ON place_names (length(search_name), reverse(search_name));
 CREATE INDEX place_names_place_id_idx ON place_names (place_id);
 
 -- The walkable streets of one source inside one grid cell, in the encoding of package streettile.

@@ -61,11 +61,10 @@ const placePrefixSQL = `
 const placeTypoSQL = `
 	UNION ALL
 	SELECT place_id, population, lat, lon, -1 FROM place_names
-	WHERE (search_name >= @head AND search_name < @head_end
-			OR reverse(search_name) >= @reversed_tail AND reverse(search_name) < @reversed_tail_end
+	WHERE (length(search_name) IN @lengths AND search_name >= @head AND search_name < @head_end
+			OR length(search_name) IN @lengths AND reverse(search_name) >= @reversed_tail AND reverse(search_name) < @reversed_tail_end
 			OR search_name = @swapped)
 		AND NOT EXISTS (SELECT FROM place_names WHERE search_name >= @name AND search_name < @name_end OFFSET @name_limit - 1)
-		AND abs(length(search_name) - @length) <= 1
 		AND search_name LIKE ANY (string_to_array(@patterns, '|'))`
 
 const barPrefixSQL = `
@@ -103,7 +102,8 @@ func loadMatches(db *gorm.DB, viewerID uuid.UUID, query searchQuery, origin *geo
 		patterns := query.listTypoPatterns()
 		values["head"], values["head_end"] = head, getPrefixEnd(head)
 		values["reversed_tail"], values["reversed_tail_end"] = reverseString(tail), getPrefixEnd(reverseString(tail))
-		values["tail"], values["swapped"], values["length"] = tail, swapped, len(query.name)
+		values["tail"], values["swapped"] = tail, swapped
+		values["lengths"] = []int{len(query.name) - 1, len(query.name), len(query.name) + 1}
 		values["patterns"] = strings.Join(patterns, "|")
 		values["word_patterns"] = "% " + strings.Join(patterns, " %|% ") + " %"
 	}
