@@ -15,7 +15,7 @@ export default function MapCredit({ bottom }) {
       style={({ pressed }) => [styles.link, { bottom }, pressed && styles.pressed]}
     >
       <Text maxFontSizeMultiplier={1.3} style={styles.text}>
-        © OpenStreetMap
+        © OpenStreetMap contributors
       </Text>
     </Pressable>
   );

@@ -48,7 +48,7 @@ describe('MapCanvas', () => {
     const openUrl = jest.spyOn(Linking, 'openURL').mockResolvedValue();
     await renderMap(<MapCanvas region={WIDE_REGION} />);
 
-    fireEvent.press(screen.getByRole('link', { name: '© OpenStreetMap' }));
+    fireEvent.press(screen.getByRole('link', { name: '© OpenStreetMap contributors' }));
 
     expect(openUrl).toHaveBeenCalledWith('https://www.openstreetmap.org/copyright');
   });
