@@ -6,6 +6,7 @@ import { navigationRef } from '../navigation/navigationRef';
 import { installAirplaneMode } from './airplaneMode';
 import { browserStorage, openBrowserFiles } from './browserStorage';
 import { createDevice } from './device';
+import { installFontScale } from './fontScale';
 import { images } from './images';
 import { createLocationStandIn } from './location';
 import { createMap } from './map';
@@ -30,6 +31,7 @@ async function startApp() {
 
   setApiUrl(apiUrl);
   installAirplaneMode(device);
+  if (settings.fontScale) installFontScale(settings.fontScale);
   device.subscribe((state) => saveSettings({ device: { ...state, events: [] } }));
   location.subscribe(() => saveSettings({ location: location.getState() }));
   // For the browser tests in e2e/.

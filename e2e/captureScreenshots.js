@@ -1,5 +1,5 @@
-// Captures the scenes in e2e/screenshots/ at each phone size, and checks each for accessibility.
-// Usage: npm run screenshots -- [--size 390x844] [AREA | AREA/SCENE]...
+// Captures the scenes in e2e/screenshots/ on each display, and checks each for accessibility.
+// Usage: npm run screenshots -- [--size 390x844] [--font-scale 2] [AREA | AREA/SCENE]...
 const fs = require('node:fs');
 const path = require('node:path');
 const { parseArgs } = require('node:util');
@@ -11,11 +11,33 @@ const { openPhone } = require('./support/phone');
 
 const SCENE_DIRECTORY = path.join(__dirname, 'screenshots');
 const OUTPUT_DIRECTORY = path.join(APP_ROOT, 'screenshots');
+const SIZES = ['390x844', '320x568'];
 
 const { values: options, positionals: filters } = parseArgs({
   allowPositionals: true,
-  options: { size: { type: 'string', multiple: true, default: ['390x844', '320x568'] } },
+  options: {
+    size: { type: 'string', multiple: true },
+    'font-scale': { type: 'string' },
+  },
 });
+
+/** `name` is the directory of the display's captures, such as `390x844-text200`. */
+function createDisplay(size, fontScale = 1) {
+  const [width, height] = size.split('x').map(Number);
+  if (!(width > 0 && height > 0 && fontScale > 0)) {
+    throw new Error('--size must be WIDTHxHEIGHT, and --font-scale a positive number.');
+  }
+  const name = fontScale === 1 ? size : `${size}-text${Math.round(fontScale * 100)}`;
+  return { name, viewport: { width, height }, fontScale };
+}
+
+function listDisplays() {
+  const { size: sizes, 'font-scale': fontScale } = options;
+  if (!sizes && !fontScale) {
+    return [...SIZES.map((size) => createDisplay(size)), createDisplay(SIZES[0], 2)];
+  }
+  return (sizes ?? [SIZES[0]]).map((size) => createDisplay(size, Number(fontScale ?? 1)));
+}
 
 /** Each file exports `{ sceneName: async (openApp) => { … await phone.capture('name') } }`. */
 function listScenes() {
@@ -47,22 +69,28 @@ async function waitForStableLayout() {
   }
 }
 
-/** Runs `scene` at `size`, and returns its problems. */
-async function captureScene(browser, scene, size) {
-  const [width, height] = size.split('x').map(Number);
+/** Runs `scene` on `display`, and returns its problems. */
+async function captureScene(browser, scene, display) {
   const problems = [];
   const phones = [];
 
   async function capture({ page }, name) {
     await page.evaluate(waitForStableLayout);
-    await page.screenshot({ path: path.join(OUTPUT_DIRECTORY, size, `${scene.area}-${name}.png`) });
+    await page.screenshot({
+      path: path.join(OUTPUT_DIRECTORY, display.name, `${scene.area}-${name}.png`),
+    });
     const found = await page.evaluate(findAccessibilityProblems);
     problems.push(...found.map((problem) => `${name}: ${problem}`));
   }
 
   async function openApp(phoneOptions) {
-    const viewport = { width, height };
-    const phone = await openPhone(browser, { viewport, deviceScaleFactor: 2, ...phoneOptions });
+    const { viewport, fontScale } = display;
+    const phone = await openPhone(browser, {
+      viewport,
+      fontScale,
+      deviceScaleFactor: 2,
+      ...phoneOptions,
+    });
     phones.push(phone);
     return Object.assign(phone, { capture: (name) => capture(phone, name) });
   }
@@ -96,13 +124,13 @@ function writeContactSheet() {
   console.log(`Contact sheet: ${filePath}`);
 }
 
-async function captureScenes(scenes) {
+async function captureScenes(scenes, displays) {
   if (filters.length === 0) fs.rmSync(OUTPUT_DIRECTORY, { recursive: true, force: true });
   const browser = await launchBrowser();
-  for (const size of options.size) {
+  for (const display of displays) {
     for (const scene of scenes) {
-      const problems = await captureScene(browser, scene, size);
-      console.log(`${problems.length === 0 ? 'ok    ' : 'FAILED'} ${scene.id} at ${size}`);
+      const problems = await captureScene(browser, scene, display);
+      console.log(`${problems.length === 0 ? 'ok    ' : 'FAILED'} ${scene.id} at ${display.name}`);
       problems.forEach((problem) => console.log(`         ${problem}`));
       if (problems.length > 0) process.exitCode = 1;
     }
@@ -114,7 +142,8 @@ async function captureScenes(scenes) {
 async function main() {
   const scenes = listScenes();
   if (scenes.length === 0) throw new Error(`No scene matches ${filters.join(', ')}.`);
-  await runWithServers(() => captureScenes(scenes));
+  const displays = listDisplays();
+  await runWithServers(() => captureScenes(scenes, displays));
 }
 
 main().catch((error) => {

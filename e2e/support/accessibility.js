@@ -1,10 +1,14 @@
 /**
- * Lists the controls without a role, a label or a 44 pt target, and the text under 4.5:1 contrast.
+ * Lists the controls without a role, a label or a 44 pt target, and the text that is under 4.5:1
+ * contrast, overflows its container or wraps inside a word.
  * It runs inside the page, so it can use nothing from outside its own body.
  */
 function findAccessibilityProblems() {
   const MIN_TARGET_SIZE = 44;
   const MIN_CONTRAST = 4.5;
+  const OVERFLOW_TOLERANCE = 2;
+  // A longer word, such as an email address, may have to wrap.
+  const MAX_UNBROKEN_WORD_LENGTH = 12;
   const CONTROL_SELECTOR = `button, a[href], input, textarea, [tabindex="0"], [role="button"],
     [role="link"], [role="tab"], [role="radio"], [role="checkbox"], [role="switch"], [role="slider"]`;
 
@@ -62,16 +66,66 @@ function findAccessibilityProblems() {
     return isTooFaint && `"${getLabel(element)}" has a contrast of ${contrast.toFixed(2)}`;
   }
 
-  const hasOwnText = (element) =>
-    [...element.childNodes].some((node) => node.nodeType === Node.TEXT_NODE && node.data.trim());
+  const getTextNodes = (element) =>
+    [...element.childNodes].filter((node) => node.nodeType === Node.TEXT_NODE && node.data.trim());
+
+  /** One Range for each match of `pattern` in the element's own text. */
+  function findRanges(element, pattern) {
+    return getTextNodes(element).flatMap((node) =>
+      [...node.data.matchAll(pattern)].map((match) => {
+        const range = new Range();
+        range.setStart(node, match.index);
+        range.setEnd(node, match.index + match[0].length);
+        return range;
+      }),
+    );
+  }
+
+  /**
+   * Whether `box` leaves `container` or an ancestor. The search ends at a scroller, and at a view
+   * that leaves its parent on purpose, by an absolute position or a negative margin.
+   */
+  function overflowsContainer(box, container, axis) {
+    if (!container) return false;
+    const style = getComputedStyle(container);
+    if (['auto', 'scroll'].includes(style[`overflow${axis}`])) return false;
+    const bounds = container.getBoundingClientRect();
+    const [start, end] = axis === 'X' ? ['left', 'right'] : ['top', 'bottom'];
+    const overflow = Math.max(bounds[start] - box[start], box[end] - bounds[end]);
+    if (overflow > OVERFLOW_TOLERANCE && style.display !== 'contents') return true;
+    const isOverlay = style.position === 'absolute' || style.margin.includes('-');
+    return !isOverlay && overflowsContainer(box, container.parentElement, axis);
+  }
+
+  function checkOverflow(element) {
+    const hasEllipsis = getComputedStyle(element).textOverflow === 'ellipsis';
+    const parts = hasEllipsis ? [element] : findRanges(element, /\S+/g);
+    const isOverflowing = parts.some((part) =>
+      ['X', 'Y'].some((axis) => overflowsContainer(part.getBoundingClientRect(), element, axis)),
+    );
+    return isOverflowing && `"${getLabel(element)}" overflows its container`;
+  }
+
+  function checkWordBreaks(element) {
+    const countLines = (range) => new Set([...range.getClientRects()].map(({ top }) => top)).size;
+    return findRanges(element, /[\p{Script=Latin}\d]+/gu)
+      .filter((word) => String(word).length <= MAX_UNBROKEN_WORD_LENGTH && countLines(word) > 1)
+      .map((word) => `"${getLabel(element)}" wraps inside "${word}"`);
+  }
+
+  const checkText = (element) => [
+    checkContrast(element),
+    checkOverflow(element),
+    ...checkWordBreaks(element),
+  ];
 
   const controls = [...document.querySelectorAll(CONTROL_SELECTOR)].filter(
     (element) => isShown(element) && !element.closest('[aria-hidden="true"]'),
   );
   const texts = [...document.querySelectorAll('body *:not(svg *)')].filter(
-    (element) => hasOwnText(element) && isShown(element),
+    (element) => getTextNodes(element).length > 0 && isShown(element),
   );
-  return [...new Set([...controls.flatMap(checkControl), ...texts.map(checkContrast)])].filter(
+  return [...new Set([...controls.flatMap(checkControl), ...texts.flatMap(checkText)])].filter(
     Boolean,
   );
 }

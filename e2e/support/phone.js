@@ -4,8 +4,14 @@ const LOAD_TIMEOUT_MS = 300_000;
 const DEFAULT_VIEWPORT = { width: 390, height: 844 };
 const CONTROL_ROLES = ['button', 'tab', 'radio', 'checkbox', 'switch', 'link'];
 
-function createInitialStorage({ user, location, device }) {
-  const settings = { apiUrl: process.env.E2E_API_URL, isPanelHidden: true, location, device };
+function createInitialStorage({ user, location, device, fontScale }) {
+  const settings = {
+    apiUrl: process.env.E2E_API_URL,
+    isPanelHidden: true,
+    location,
+    device,
+    fontScale,
+  };
   const { token, api, ...profile } = user ?? {};
   return {
     'dev.settings': JSON.stringify(settings),
@@ -132,6 +138,7 @@ class Phone {
  * @param {object} [options.user] From `createUser` or `signIn`. Without one the app is signed out.
  * @param {object} [options.location] The GPS's initial state (dev/location.js).
  * @param {object} [options.device] The rest of the phone's initial state (dev/device.js).
+ * @param {number} [options.fontScale] The system's text size, such as 2 for 200%.
  * @param {string} [options.path] The link that opens the app.
  * @param {(phone: Phone) => Promise<void>} [options.beforeStart]
  */
