@@ -94,7 +94,8 @@ testFlow('cached bars open and take a check-in without signal', async (openApp) 
   await phone.setAirplaneMode(true);
   await phone.setPosition(bar);
   await phone.waitForText(/No signal\. Updated/);
-  await phone.page.getByText(bar.name, { exact: true }).first().tap();
+  // The resting list undoes a scroll when the touch ends, which would move the row off the click.
+  await phone.page.getByText(bar.name, { exact: true }).first().tap({ scroll: 'none' });
   await phone.tap('Check in');
 
   await phone.waitForText('Your check-in will send when you have signal.');
