@@ -20,7 +20,6 @@ export default function Sheet({ visible, ...sheetProps }) {
   return visible ? <PresentedSheet {...sheetProps} /> : null;
 }
 
-// BottomSheetModal animates out by itself when it is unmounted.
 function PresentedSheet({ title, subtitle, onClose, scroll = true, tall = !scroll, children }) {
   const modalRef = useRef(null);
   const insets = useSafeAreaInsets();
@@ -29,7 +28,10 @@ function PresentedSheet({ title, subtitle, onClose, scroll = true, tall = !scrol
   useEffect(() => {
     // The keyboard of the screen below would cover the sheet.
     Keyboard.dismiss();
-    modalRef.current.present();
+    const modal = modalRef.current;
+    modal.present();
+    // Unmounting alone leaves the sheet in its portal if the open animation has not started.
+    return () => modal.dismiss();
   }, []);
   useRegisterSheet();
   useAndroidBack(onClose);
