@@ -29,6 +29,18 @@ async function renderOverview(fields, routes) {
   return { ...rendered, api };
 }
 
+// The countdown ticks every second, which a real timer would do outside act() in a slow test.
+beforeEach(() => jest.useFakeTimers());
+afterEach(() => jest.useRealTimers());
+
+it('counts down as time passes', async () => {
+  await renderOverview({ startAt: getTimeInHours(50.51) });
+
+  await act(() => jest.advanceTimersByTimeAsync(60_000));
+
+  expect(screen.getByLabelText('Starts in 2 days 2 hours 29 min')).toBeOnTheScreen();
+});
+
 it('shows the countdown, who is coming and the plan', async () => {
   await renderOverview({ ...WITH_MIA, startAt: getTimeInHours(50.51) });
 
