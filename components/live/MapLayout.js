@@ -16,8 +16,14 @@ import FloatingHeader, { FLOATING_HEADER_HEIGHT } from './FloatingHeader';
 import LiveHeaderActions from './LiveHeaderActions';
 import LiveMap from './LiveMap';
 import MapScrim from './MapScrim';
+import StopTrack from './StopTrack';
 
 const MAP_HEIGHT_RATIO = 0.36;
+const MIN_MAP_HEIGHT = 264;
+// A shorter window has room for the map and the first card only without the stop track.
+const MIN_TRACK_WINDOW_HEIGHT = 640;
+// Keeps the stops of the current walk clear of the map credit and the Open the map button.
+const MAP_PADDING = { bottom: 46, left: 80, right: 80 };
 
 /**
  * The frame of plain and race mode: a map that scrolls away under a floating header.
@@ -27,7 +33,10 @@ export default function MapLayout({ live, inputBottom, footer, onOpenSheet, chil
   const { crawl, myTeam, winnerTeam } = live;
   const navigation = useNavigation();
   const insets = useSafeAreaInsets();
-  const mapHeight = Math.round(useWindowDimensions().height * MAP_HEIGHT_RATIO);
+  const { height: windowHeight } = useWindowDimensions();
+  const mapHeight = Math.max(MIN_MAP_HEIGHT, Math.round(windowHeight * MAP_HEIGHT_RATIO));
+  const isSpectator = crawl.mode === 'race' && !myTeam;
+  const hasTrack = !isSpectator && windowHeight >= MIN_TRACK_WINDOW_HEIGHT;
   const headerBottom = insets.top + FLOATING_HEADER_HEIGHT;
   const { handleScroll, backdropStyle } = useHeaderBackdrop();
   const scrollRef = useRef(null);
@@ -57,7 +66,7 @@ export default function MapLayout({ live, inputBottom, footer, onOpenSheet, chil
             live={live}
             interactive={false}
             fitPoints={listLegPoints(live)}
-            padding={{ top: headerBottom + spacing.xl, bottom: 28, left: 72, right: 72 }}
+            padding={{ ...MAP_PADDING, top: headerBottom + spacing.gutter }}
             style={{ height: mapHeight }}
           />
           <MapScrim height={headerBottom + spacing.md} />
@@ -69,7 +78,10 @@ export default function MapLayout({ live, inputBottom, footer, onOpenSheet, chil
             onPress={() => navigation.navigate('LiveMap', { crawlId: crawl.id })}
           />
         </View>
-        <View style={styles.panel}>{children}</View>
+        <View style={[styles.panel, hasTrack && styles.panelWithTrack]}>
+          {hasTrack && <StopTrack stops={live.stops} currentStop={live.currentStop} />}
+          {children}
+        </View>
       </Animated.ScrollView>
       <FloatingHeader
         back="down"
@@ -87,9 +99,10 @@ const styles = StyleSheet.create({
   panel: {
     gap: spacing.md,
     paddingHorizontal: spacing.gutter,
-    paddingTop: spacing.sm,
+    paddingTop: spacing.md,
     paddingBottom: spacing.xl,
     borderTopWidth: 1,
     borderTopColor: colors.border,
   },
+  panelWithTrack: { paddingTop: spacing.sm },
 });

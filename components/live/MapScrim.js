@@ -3,14 +3,14 @@ import { StyleSheet } from 'react-native';
 
 import { applyOpacity, colors } from '../../styles';
 
-const FADE_HEIGHT = 28;
+const SCRIM_COLORS = [0.9, 0.55, 0].map((opacity) => applyOpacity(colors.background, opacity));
 
-/** Fades out the top `height` pt of a map, so that no marker shows behind the header's controls. */
+/** Darkens the top `height` pt of a map, so that the status bar and the header stand out. */
 export default function MapScrim({ height }) {
   return (
     <LinearGradient
-      colors={[colors.background, applyOpacity(colors.background, 0)]}
-      locations={[1 - FADE_HEIGHT / height, 1]}
+      colors={SCRIM_COLORS}
+      locations={[0, 0.7, 1]}
       style={[styles.scrim, { height }]}
     />
   );

@@ -8,7 +8,6 @@ import MapLayout from './MapLayout';
 import NextStopRow from './NextStopRow';
 import StopCard from './StopCard';
 import StopList from './StopList';
-import StopTrack from './StopTrack';
 import WrapUpButton from './WrapUpButton';
 
 export default function PlainView({ live, onOpenSheet }) {
@@ -21,7 +20,6 @@ export default function PlainView({ live, onOpenSheet }) {
 
   return (
     <MapLayout live={live} footer={footer} onOpenSheet={onOpenSheet}>
-      <StopTrack stops={stops} currentStop={currentStop} />
       <ConnectionBanner crawlId={crawl.id} />
       <StopCard
         overline={groupStop ? `At stop ${groupStop.order} of ${stops.length}` : 'Meet at stop 1'}

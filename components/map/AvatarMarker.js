@@ -6,9 +6,10 @@ import Avatar from '../Avatar';
 import { MARKER_LAYERS } from './markerLayers';
 import { memoByValue } from './memoByValue';
 
-const AVATAR_SIZE = 30;
-const LABEL_HEIGHT = 18;
+const AVATAR_SIZE = 26;
+const PIN_HEIGHT = 62;
 
+/** A pin that stands on `point`, so that it stays visible above a stop at the same position. */
 function AvatarMarker({ point, user, ageLabel, isStale = false }) {
   const { Marker } = useServices().map;
   return (
@@ -19,15 +20,16 @@ function AvatarMarker({ point, user, ageLabel, isStale = false }) {
       accessibilityLabel={[user.displayName, ageLabel].filter(Boolean).join(', ')}
     >
       <View collapsable={false} style={styles.marker}>
-        <View style={[styles.ring, isStale && styles.stale]}>
-          <Avatar user={user} size={AVATAR_SIZE} />
-        </View>
-        <View style={styles.labelRow}>
-          {ageLabel ? (
-            <Text allowFontScaling={false} numberOfLines={1} style={styles.label}>
-              {ageLabel}
-            </Text>
-          ) : null}
+        {ageLabel ? (
+          <Text allowFontScaling={false} numberOfLines={1} style={styles.label}>
+            {ageLabel}
+          </Text>
+        ) : null}
+        <View style={[styles.pin, isStale && styles.stale]}>
+          <View style={styles.ring}>
+            <Avatar user={user} size={AVATAR_SIZE} />
+          </View>
+          <View style={styles.stem} />
         </View>
       </View>
     </Marker>
@@ -37,13 +39,22 @@ function AvatarMarker({ point, user, ageLabel, isStale = false }) {
 export default memoByValue(AvatarMarker);
 
 const styles = StyleSheet.create({
-  // The top padding balances the label row, so that the avatar is centred on the position.
-  marker: { width: 88, alignItems: 'center', paddingTop: LABEL_HEIGHT },
-  ring: { padding: 2, borderRadius: radius.pill, backgroundColor: colors.mapLand },
+  // A marker is anchored at its centre, so the lower half is empty.
+  marker: {
+    width: 88,
+    height: 2 * PIN_HEIGHT,
+    alignItems: 'center',
+    justifyContent: 'flex-end',
+    gap: 2,
+    paddingBottom: PIN_HEIGHT,
+  },
+  pin: { alignItems: 'center' },
+  ring: { padding: 2, borderRadius: radius.pill, backgroundColor: colors.text },
+  stem: { width: 2, height: 12, backgroundColor: colors.text },
   stale: { opacity: 0.55 },
-  labelRow: { height: LABEL_HEIGHT, justifyContent: 'flex-end' },
   label: {
     ...typography.captionStrong,
+    fontSize: 10,
     color: colors.text,
     backgroundColor: colors.surfaceRaised,
     borderRadius: radius.tag,

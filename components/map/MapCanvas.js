@@ -9,7 +9,7 @@ import { MapContext } from './MapContext';
 import MapCredit from './MapCredit';
 
 const MIN_FIT_RADIUS_M = 120;
-const DEFAULT_PADDING = { top: 22, right: 28, bottom: 32, left: 28 };
+const DEFAULT_PADDING = { top: 22, right: 28, bottom: 38, left: 28 };
 
 /**
  * A map that shows `region`, or else all of `fitPoints`, inside `padding`. The camera moves when

@@ -2,18 +2,17 @@ import { StyleSheet, Text, View } from 'react-native';
 
 import { applyOpacity, colors, sizes, typography } from '../../styles';
 
-const HALO_WIDTH = 7;
-
 /** The round body of a marker, holding `label` or `children`, inside a full-size touch target. */
 export default function MarkerDisc({
   size,
   color,
   borderColor = colors.mapLand,
   haloColor,
+  haloWidth = 7,
   label,
   children,
 }) {
-  const haloSize = size + 2 * HALO_WIDTH;
+  const haloSize = size + 2 * haloWidth;
   const targetSize = Math.max(sizes.touchTarget, haloSize);
   return (
     // Android sizes a marker's bitmap from its first child, which must not be flattened away.

@@ -4,6 +4,9 @@ import MarkerDisc from './MarkerDisc';
 import { MARKER_LAYERS } from './markerLayers';
 import { memoByValue } from './memoByValue';
 
+// Wide enough to show around a stop's marker when the user is at the stop.
+const HALO_WIDTH = 14;
+
 function UserDot({ point }) {
   const { Marker } = useServices().map;
   return (
@@ -13,6 +16,7 @@ function UserDot({ point }) {
         color={colors.position}
         borderColor={colors.text}
         haloColor={colors.position}
+        haloWidth={HALO_WIDTH}
       />
     </Marker>
   );

@@ -18,11 +18,7 @@ export default function RaceCard({ live }) {
   const { myTeam, nextStop } = live;
   const stageKey = [myTeam?.finishedAt, nextStop?.id, nextStop?.isHidden].join();
   return (
-    <Animated.View
-      key={stageKey}
-      entering={FadeIn.duration(motion.push)}
-      style={!myTeam && styles.first}
-    >
+    <Animated.View key={stageKey} entering={FadeIn.duration(motion.push)}>
       <RaceStage live={live} />
     </Animated.View>
   );
@@ -117,6 +113,5 @@ function SpectatorCard({ live: { crawl, isOrganiser, winnerTeam } }) {
 }
 
 const styles = StyleSheet.create({
-  first: { marginTop: spacing.sm },
   action: { marginTop: spacing.xs },
 });

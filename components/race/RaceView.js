@@ -8,7 +8,6 @@ import ConnectionBanner from '../live/ConnectionBanner';
 import LocationOffer from '../live/LocationOffer';
 import MapLayout from '../live/MapLayout';
 import StopList from '../live/StopList';
-import StopTrack from '../live/StopTrack';
 import WrapUpButton from '../live/WrapUpButton';
 import DelayNotice from '../plan/DelayNotice';
 import FreezeBanner from './FreezeBanner';
@@ -31,7 +30,6 @@ export default function RaceView({ live, onOpenSheet }) {
       footer={<RaceFooter live={live} onOpenSheet={onOpenSheet} />}
       onOpenSheet={onOpenSheet}
     >
-      {myTeam && <StopTrack stops={live.stops} currentStop={live.currentStop} />}
       <ConnectionBanner crawlId={crawl.id} />
       {myTeam && <FreezeBanner live={live} />}
       <View

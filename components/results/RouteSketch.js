@@ -1,14 +1,17 @@
 import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
-import Svg, { Polyline } from 'react-native-svg';
+import Svg, { Line, Polyline } from 'react-native-svg';
 
 import { colors } from '../../styles';
+import { layOutBadges } from '../../utils/badgeLayout';
 import { decodePolyline, getRegionContaining } from '../../utils/geo';
 import { fitCamera, projectPoint } from '../../utils/mapProjection';
-import StopBadge, { STOP_BADGE_SIZE } from '../crawls/StopBadge';
+import StopBadge from '../crawls/StopBadge';
 
 const PADDING = { top: 18, right: 18, bottom: 18, left: 18 };
 const MIN_RADIUS_M = 30;
+const BADGE_SIZE = 24;
+const BADGE_GAP = 2;
 
 /** The route as a glowing line with numbered stops. Unlike a native map, it can be captured. */
 export default function RouteSketch({ stops, height }) {
@@ -39,6 +42,8 @@ export default function RouteSketch({ stops, height }) {
     strokeLinecap: 'round',
     strokeLinejoin: 'round',
   };
+  const stopPoints = visibleStops.map(({ bar }) => projectToCanvas(bar));
+  const badgeCenters = layOutBadges(stopPoints, BADGE_SIZE + BADGE_GAP, size);
 
   return (
     <View
@@ -53,9 +58,19 @@ export default function RouteSketch({ stops, height }) {
           <Svg width={width} height={height}>
             <Polyline {...line} strokeWidth={12} strokeOpacity={0.18} />
             <Polyline {...line} strokeWidth={4} />
+            {stopPoints.map(({ x, y }, index) => (
+              <Line
+                key={index}
+                x1={x}
+                y1={y}
+                x2={badgeCenters[index].x}
+                y2={badgeCenters[index].y}
+                stroke={colors.textMuted}
+              />
+            ))}
           </Svg>
-          {visibleStops.map(({ id, order, bar }) => {
-            const { x, y } = projectToCanvas(bar);
+          {visibleStops.map(({ id, order }, index) => {
+            const { x, y } = badgeCenters[index];
             return (
               <StopBadge key={id} number={order} style={[styles.badge, { left: x, top: y }]} />
             );
@@ -67,5 +82,11 @@ export default function RouteSketch({ stops, height }) {
 }
 
 const styles = StyleSheet.create({
-  badge: { position: 'absolute', margin: -STOP_BADGE_SIZE / 2 },
+  badge: {
+    position: 'absolute',
+    width: BADGE_SIZE,
+    height: BADGE_SIZE,
+    margin: -BADGE_SIZE / 2,
+    borderWidth: 1.5,
+  },
 });

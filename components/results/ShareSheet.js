@@ -6,13 +6,12 @@ import { useShareView } from '../../hooks/useResults';
 import useToast from '../../hooks/useToast';
 import { colors, radius, spacing } from '../../styles';
 import { formatDate } from '../../utils/format';
-import { formatHeadline } from '../../utils/results';
+import { formatHeadline, listFigures } from '../../utils/results';
 import Button from '../Button';
 import Card from '../Card';
 import Logo from '../Logo';
 import Sheet from '../Sheet';
 import Text from '../Text';
-import Figures from './Figures';
 import Glow from './Glow';
 import RouteSketch from './RouteSketch';
 
@@ -34,24 +33,35 @@ export default function ShareSheet({ results, standings, onClose }) {
           <Glow />
           <View style={styles.row}>
             <Logo size={20} />
-            <Text variant="captionStrong" muted>
+            <PictureText variant="captionStrong" muted>
               {formatDate(crawl.startedAt)}
-            </Text>
+            </PictureText>
           </View>
           <View>
-            <Text variant="overline" color={colors.textAccent}>
+            <PictureText variant="overline" color={colors.textAccent}>
               {crawl.title}
-            </Text>
-            <Text variant="largeTitle">{formatHeadline(results, standings)}</Text>
+            </PictureText>
+            <PictureText variant="largeTitle">{formatHeadline(results, standings)}</PictureText>
           </View>
           <RouteSketch
             stops={crawl.stops}
             height={Math.round(windowHeight * SKETCH_HEIGHT_RATIO)}
           />
-          <Figures results={results} />
-          <Text variant="caption" muted align="center">
+          <View style={styles.figures}>
+            {listFigures(results).map(({ value, label }) => (
+              <View key={label} accessible>
+                <PictureText variant="heading" align="center">
+                  {value}
+                </PictureText>
+                <PictureText variant="caption" muted align="center">
+                  {label}
+                </PictureText>
+              </View>
+            ))}
+          </View>
+          <PictureText variant="caption" muted align="center">
             Route © OpenStreetMap contributors
-          </Text>
+          </PictureText>
         </View>
       </Card>
       <Button
@@ -64,8 +74,14 @@ export default function ShareSheet({ results, standings, onClose }) {
   );
 }
 
+// The picture is the same for whoever receives it, so it ignores the sender's text size.
+function PictureText(textProps) {
+  return <Text allowFontScaling={false} {...textProps} />;
+}
+
 const styles = StyleSheet.create({
   frame: { borderRadius: radius.sheet },
-  picture: { gap: spacing.md, padding: spacing.lg, backgroundColor: colors.surfaceSunken },
+  picture: { gap: spacing.sm, padding: spacing.lg, backgroundColor: colors.surfaceSunken },
+  figures: { flexDirection: 'row', justifyContent: 'space-around' },
   row: { flexDirection: 'row', alignItems: 'center', justifyContent: 'space-between' },
 });
