@@ -7,3 +7,6 @@ export function formatNames(names) {
   const last = names.length > MAX_NAME_COUNT ? `${names.length - shownCount} others` : names.at(-1);
   return `${names.slice(0, shownCount).join(', ')} and ${last}`;
 }
+
+/** "Mia @mia": the text that a search for `user` matches against. */
+export const formatSearchText = ({ displayName, username }) => `${displayName} @${username}`;

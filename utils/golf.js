@@ -4,6 +4,8 @@ export const MIN_SIPS = 1;
 export const MAX_SIPS = 20;
 export const SKIP_PENALTY = 3;
 
+const MAX_PAGE_HOLE_COUNT = 9;
+
 export const findHoleScore = (row, stop) => row?.scores.find((score) => score.stopId === stop.id);
 
 /** Returns sips minus par, summed over the holes that have a score. */
@@ -28,6 +30,13 @@ export function formatGolfResult(golfScore) {
 export function getScoreColor(difference) {
   if (difference === 0) return colors.text;
   return difference < 0 ? colors.success : colors.danger;
+}
+
+/** Splits `stops` into the card's pages: one for up to nine holes, else two halves. */
+export function paginateHoles(stops) {
+  if (stops.length <= MAX_PAGE_HOLE_COUNT) return [stops];
+  const pageSize = Math.ceil(stops.length / 2);
+  return [stops.slice(0, pageSize), stops.slice(pageSize)];
 }
 
 /** Returns each row of the card that lacks a score, with the holes that it lacks. */

@@ -1,9 +1,12 @@
+import { formatSearchText } from '../../utils/formatNames';
 import { listMissingScores, SKIP_PENALTY } from '../../utils/golf';
 import Avatar from '../Avatar';
 import Banner from '../Banner';
 import Button from '../Button';
+import ListPreview from '../ListPreview';
 import ListRow from '../ListRow';
-import PagedRowGroup from '../live/PagedRowGroup';
+
+const PREVIEW_COUNT = 3;
 
 /** Lists who lacks which scores before the crawl ends, with a way to fill them in. */
 export default function MissingScores({ live: { golf, stops, usersById, userId }, onFillIn }) {
@@ -13,13 +16,16 @@ export default function MissingScores({ live: { golf, stops, usersById, userId }
   return (
     <>
       <Banner tone="warning" message={`A missing score counts as ${SKIP_PENALTY} over par.`} />
-      <PagedRowGroup
+      <ListPreview
+        title="Missing scores"
         items={entries}
+        previewCount={PREVIEW_COUNT}
+        getKey={({ row }) => row.userId}
+        getSearchText={({ row }) => formatSearchText(usersById[row.userId])}
         renderRow={({ row, missingStops }) => {
           const user = usersById[row.userId];
           return (
             <ListRow
-              key={user.id}
               left={<Avatar user={user} size={36} />}
               title={user.id === userId ? 'You' : user.displayName}
               subtitle={

@@ -6,12 +6,15 @@ import Text from '../Text';
 
 /** Golf's notation: a circle under par and a square over par. A dot marks a correction. */
 export default function ScoreCell({ score, par }) {
-  if (!score)
+  if (!score) {
     return (
-      <Text variant="small" muted allowFontScaling={false}>
-        ·
-      </Text>
+      <View style={styles.cell}>
+        <Text variant="small" muted allowFontScaling={false}>
+          ·
+        </Text>
+      </View>
     );
+  }
 
   const difference = score.sips - par;
   const color = score.isSkipped ? colors.textMuted : getScoreColor(difference);
@@ -27,7 +30,7 @@ export default function ScoreCell({ score, par }) {
       <Text
         variant="smallStrong"
         color={score.isPending ? colors.warning : color}
-        maxFontSizeMultiplier={1.2}
+        maxFontSizeMultiplier={1.15}
       >
         {score.sips}
       </Text>
@@ -38,8 +41,9 @@ export default function ScoreCell({ score, par }) {
 
 const styles = StyleSheet.create({
   cell: {
-    width: 28,
-    height: 28,
+    width: '90%',
+    maxWidth: 28,
+    aspectRatio: 1,
     alignItems: 'center',
     justifyContent: 'center',
     borderWidth: 1,

@@ -1,60 +1,86 @@
 import { memo, useState } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { spacing } from '../../styles';
-import Button from '../Button';
-import Card from '../Card';
+import { paginateHoles } from '../../utils/golf';
+import ListPreview from '../ListPreview';
+import SegmentedControl from '../SegmentedControl';
 import Text from '../Text';
-import ScoreTable from './ScoreTable';
+import { getInlineWidth } from './scoreColumns';
+import ScoreHeader from './ScoreHeader';
+import ScoreRow from './ScoreRow';
 
-// Each page is a table with its own header, so that hole numbers and pars stay in view.
-const PAGE_SIZE = 10;
+const PREVIEW_COUNT = 8;
 
-/** The golf card, best first. The user's own row is always among the displayed ones. */
-function Scorecard({ card, userId, onPressPlayer, ...tableProps }) {
-  const [pageCount, setPageCount] = useState(1);
-  const rowLimit = pageCount * PAGE_SIZE;
-  const visibleRows = card.rows.filter((row, index) => index < rowLimit || row.userId === userId);
-  const hiddenCount = card.rows.length - visibleRows.length;
-  const pages = Array.from({ length: pageCount }, (_, index) =>
-    visibleRows.slice(
-      index * PAGE_SIZE,
-      index === pageCount - 1 ? undefined : (index + 1) * PAGE_SIZE,
-    ),
-  );
+/** The golf card, best first, with up to nine holes at a time. The user's row is always shown. */
+function Scorecard({ card, stops, usersById, userId, currentStopId, onPressPlayer }) {
+  const { width, fontScale } = useWindowDimensions();
+  const [selection, setSelection] = useState(null);
+  const pages = paginateHoles(stops);
+  const currentPageIndex = pages.findIndex((page) => page.some(({ id }) => id === currentStopId));
+  // A chosen page holds until the current hole changes.
+  const isSelectionCurrent = selection !== null && selection.currentStopId === currentStopId;
+  const pageIndex = isSelectionCurrent ? selection.pageIndex : Math.max(0, currentPageIndex);
+  const pageStops = pages[pageIndex] ?? pages[0];
+  const isStacked = getInlineWidth(pages[0].length) * fontScale > width - 2 * spacing.gutter;
 
-  const scores = visibleRows.flatMap((row) => row.scores);
+  const scores = card.rows.flatMap((row) => row.scores);
   const notes = [
     scores.some((score) => score.isSkipped) && 'A dashed box is a skipped hole.',
     scores.some((score) => score.isCorrected) && "A dot marks the organiser's entry.",
     onPressPlayer && 'Tap a name to correct a score.',
   ].filter(Boolean);
 
+  const columnHeader = (
+    <View>
+      {pages.length > 1 && (
+        <SegmentedControl
+          label="Holes"
+          options={pages.map((page, index) => ({
+            value: index,
+            label: `Holes ${page[0].order}–${page.at(-1).order}`,
+          }))}
+          value={pageIndex}
+          style={styles.pages}
+          onChange={(index) => setSelection({ pageIndex: index, currentStopId })}
+        />
+      )}
+      <ScoreHeader
+        stops={pageStops}
+        totalPar={card.totalPar}
+        currentStopId={currentStopId}
+        isStacked={isStacked}
+      />
+    </View>
+  );
+
   return (
     <View style={styles.scorecard}>
-      {pages.map((rows, index) => (
-        <Card key={index} padded={false}>
-          <ScoreTable
-            rows={rows}
-            totalPar={card.totalPar}
-            userId={userId}
-            onPressPlayer={onPressPlayer}
-            {...tableProps}
+      <ListPreview
+        title="The card"
+        subtitle={`Par ${card.totalPar}`}
+        items={card.rows}
+        previewCount={PREVIEW_COUNT}
+        isPinned={(row) => row.userId === userId}
+        getKey={(row) => row.userId}
+        columnHeader={columnHeader}
+        groupStyle={styles.table}
+        renderRow={(row) => (
+          <ScoreRow
+            row={row}
+            stops={stops}
+            pageStops={pageStops}
+            user={usersById[row.userId]}
+            isOwn={row.userId === userId}
+            isStacked={isStacked}
+            onPress={onPressPlayer && (() => onPressPlayer(row.userId))}
           />
-        </Card>
-      ))}
+        )}
+      />
       {notes.length > 0 && (
         <Text variant="caption" muted align="center">
           {notes.join(' ')}
         </Text>
-      )}
-      {hiddenCount > 0 && (
-        <Button
-          compact
-          variant="text"
-          label={`Show more players (${hiddenCount})`}
-          onPress={() => setPageCount(pageCount + 1)}
-        />
       )}
     </View>
   );
@@ -64,4 +90,6 @@ export default memo(Scorecard);
 
 const styles = StyleSheet.create({
   scorecard: { gap: spacing.sm },
+  table: { paddingHorizontal: 0 },
+  pages: { marginHorizontal: spacing.xs, marginTop: spacing.xs },
 });

@@ -1,4 +1,4 @@
-import { screen, waitFor } from '@testing-library/react-native';
+import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 
 import { mockApi, networkError } from '../../test/api';
 import { ALEX, CRAWL_ID, getTimeFromNow, MIA } from '../../test/playFixtures';
@@ -42,7 +42,7 @@ test('the roll call shows each member with the age of their status', async () =>
   expect(screen.getByText('12 min ago')).toBeOnTheScreen();
 });
 
-test('a long roll call mounts one page at a time', async () => {
+test('a long roll call can be searched', async () => {
   const items = Array.from({ length: 30 }, (_, index) => ({
     user: { ...MIA, id: `guest-${index}`, displayName: `Guest ${index}` },
     status: 'out',
@@ -50,11 +50,10 @@ test('a long roll call mounts one page at a time', async () => {
   items.unshift({ user: ALEX, status: 'out' });
   await renderRow({ 'GET /crawls/:id/roll-call': { isOpen: true, items } });
   await press(/Home safe/);
-  expect(screen.getAllByText(/^Guest/)).toHaveLength(24);
 
-  await press('Show more (6)');
+  fireEvent.changeText(screen.getByLabelText('Search by name'), 'guest 29');
 
-  expect(screen.getAllByText(/^Guest/)).toHaveLength(30);
+  expect(screen.getByText(/^Guest/)).toHaveTextContent('Guest 29');
 });
 
 test('a failed update is shown and changes nothing', async () => {

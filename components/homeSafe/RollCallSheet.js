@@ -2,52 +2,63 @@ import { StyleSheet, View } from 'react-native';
 
 import { spacing } from '../../styles';
 import { formatRelativeTime } from '../../utils/format';
+import { formatSearchText } from '../../utils/formatNames';
 import Avatar from '../Avatar';
 import Chip from '../Chip';
 import ListRow from '../ListRow';
-import PagedRowGroup from '../live/PagedRowGroup';
-import Sheet from '../Sheet';
+import ListSheet from '../ListSheet';
 import Tag from '../Tag';
+import Text from '../Text';
 import { ROLL_CALL_STATUSES } from './rollCallStatuses';
 
 export default function RollCallSheet({ entries, userId, myStatus, onChangeStatus, onClose }) {
   return (
-    <Sheet
-      visible
+    <ListSheet
       title="Home safe"
-      subtitle="No location is shared, and the list clears after a day."
+      header={<StatusPicker status={myStatus} onChange={onChangeStatus} />}
+      items={entries}
+      getKey={({ user }) => user.id}
+      getSearchText={({ user }) => formatSearchText(user)}
+      renderRow={(entry) => <EntryRow entry={entry} isOwn={entry.user.id === userId} />}
       onClose={onClose}
-    >
+    />
+  );
+}
+
+function StatusPicker({ status: selectedStatus, onChange }) {
+  return (
+    <View style={styles.picker}>
+      <Text variant="small" muted>
+        No location is shared, and the list clears after a day.
+      </Text>
       <View role="radiogroup" aria-label="Your status" style={styles.choices}>
         {Object.entries(ROLL_CALL_STATUSES).map(([status, { actionLabel }]) => (
           <Chip
             key={status}
             role="radio"
             label={actionLabel}
-            selected={status === myStatus}
-            onPress={() => onChangeStatus(status)}
+            selected={status === selectedStatus}
+            onPress={() => onChange(status)}
           />
         ))}
       </View>
-      <PagedRowGroup
-        items={entries}
-        renderRow={({ user, status, updatedAt }) => {
-          const { label, icon, color } = ROLL_CALL_STATUSES[status];
-          return (
-            <ListRow
-              key={user.id}
-              left={<Avatar user={user} size={36} />}
-              title={user.id === userId ? 'You' : user.displayName}
-              subtitle={status !== 'out' && formatRelativeTime(updatedAt)}
-              right={<Tag label={label} icon={icon} color={color} />}
-            />
-          );
-        }}
-      />
-    </Sheet>
+    </View>
+  );
+}
+
+function EntryRow({ entry: { user, status, updatedAt }, isOwn }) {
+  const { label, icon, color } = ROLL_CALL_STATUSES[status];
+  return (
+    <ListRow
+      left={<Avatar user={user} size={36} />}
+      title={isOwn ? 'You' : user.displayName}
+      subtitle={status !== 'out' && formatRelativeTime(updatedAt)}
+      right={<Tag label={label} icon={icon} color={color} />}
+    />
   );
 }
 
 const styles = StyleSheet.create({
+  picker: { gap: spacing.sm },
   choices: { flexDirection: 'row', flexWrap: 'wrap', columnGap: spacing.sm },
 });

@@ -1,24 +1,21 @@
-import Search from 'lucide-react-native/icons/search';
 import UserPlus from 'lucide-react-native/icons/user-plus';
-import { useState } from 'react';
 
 import { useFriends } from '../../hooks/useFriends';
 import { useInviteFriends } from '../../hooks/useMembers';
 import useToast from '../../hooks/useToast';
+import { formatSearchText } from '../../utils/formatNames';
 import Avatar from '../Avatar';
 import Button from '../Button';
+import ListPreview from '../ListPreview';
 import ListRow from '../ListRow';
 import QueryView from '../QueryView';
-import RowGroup from '../RowGroup';
 import SectionLabel from '../SectionLabel';
 import SkeletonRows from '../SkeletonRows';
-import Text from '../Text';
-import TextField from '../TextField';
 import StatusTag from './StatusTag';
 
-const MAX_VISIBLE_FRIENDS = 12;
+const PREVIEW_COUNT = 8;
 
-/** The user's friends, each with an Invite button or their answer. A long list gets a search box. */
+/** The user's friends, each with an Invite button or their answer. */
 export default function FriendInvitations({ crawl, onAddFriends }) {
   const friendsQuery = useFriends();
   return (
@@ -27,7 +24,14 @@ export default function FriendInvitations({ crawl, onAddFriends }) {
       <QueryView query={friendsQuery} skeleton={<SkeletonRows count={2} round />}>
         {(friends) =>
           friends.length > 0 ? (
-            <FriendList crawl={crawl} friends={friends} />
+            <ListPreview
+              title="Your friends"
+              items={friends}
+              previewCount={PREVIEW_COUNT}
+              getKey={(friend) => friend.id}
+              getSearchText={formatSearchText}
+              renderRow={(friend) => <FriendRow crawl={crawl} friend={friend} />}
+            />
           ) : (
             <ListRow
               card
@@ -39,42 +43,6 @@ export default function FriendInvitations({ crawl, onAddFriends }) {
           )
         }
       </QueryView>
-    </>
-  );
-}
-
-function FriendList({ crawl, friends }) {
-  const [searchText, setSearchText] = useState('');
-  const matches = friends.filter(({ displayName, username }) =>
-    `${displayName} @${username}`.toLowerCase().includes(searchText.trim().toLowerCase()),
-  );
-  const hiddenCount = matches.length - MAX_VISIBLE_FRIENDS;
-
-  return (
-    <>
-      {friends.length > MAX_VISIBLE_FRIENDS && (
-        <TextField
-          label="Search friends"
-          placeholder="Search friends"
-          hideLabel
-          icon={Search}
-          autoCorrect={false}
-          value={searchText}
-          onChangeText={setSearchText}
-        />
-      )}
-      {matches.length > 0 && (
-        <RowGroup>
-          {matches.slice(0, MAX_VISIBLE_FRIENDS).map((friend) => (
-            <FriendRow key={friend.id} crawl={crawl} friend={friend} />
-          ))}
-        </RowGroup>
-      )}
-      {(hiddenCount > 0 || matches.length === 0) && (
-        <Text variant="small" muted align="center">
-          {hiddenCount > 0 ? `Search to find ${hiddenCount} more.` : 'No friend has that name.'}
-        </Text>
-      )}
     </>
   );
 }

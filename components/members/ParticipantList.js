@@ -1,10 +1,8 @@
-import { BottomSheetFlatList } from '@gorhom/bottom-sheet';
 import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
 
-import ListRow from '../ListRow';
-import RowGroup from '../RowGroup';
-import Sheet from '../Sheet';
+import { formatSearchText } from '../../utils/formatNames';
+import ListPreview from '../ListPreview';
 import ParticipantRow from './ParticipantRow';
 import ParticipantSheet from './ParticipantSheet';
 
@@ -16,48 +14,40 @@ const getRank = ({ role, status }) => (role === 'organiser' ? -1 : STATUS_ORDER.
 /** The first few participants, and the rest in a sheet. The organiser can manage each of them. */
 export default function ParticipantList({ crawl }) {
   const navigation = useNavigation();
-  const [isShowingAll, setIsShowingAll] = useState(false);
-  const [managedParticipant, setManagedParticipant] = useState(null);
+  const [selection, setSelection] = useState(null);
   const participants = [...crawl.participants].sort((a, b) => getRank(a) - getRank(b));
   const canManage = crawl.myRole === 'organiser' && ['upcoming', 'live'].includes(crawl.state);
 
-  function openProfile({ user }) {
-    setIsShowingAll(false);
-    setManagedParticipant(null);
-    navigation.navigate('UserProfile', { userId: user.id });
+  function openProfile({ participant, closeListSheet }) {
+    closeListSheet();
+    setSelection(null);
+    navigation.navigate('UserProfile', { userId: participant.user.id });
   }
 
-  const rowProps = { crawl, onPress: canManage ? setManagedParticipant : openProfile };
+  const selectParticipant = canManage ? setSelection : openProfile;
 
   return (
     <>
-      <RowGroup>
-        {participants.slice(0, PREVIEW_COUNT).map((participant) => (
-          <ParticipantRow key={participant.user.id} participant={participant} {...rowProps} />
-        ))}
-        {participants.length > PREVIEW_COUNT && (
-          <ListRow title={`See all ${participants.length}`} onPress={() => setIsShowingAll(true)} />
-        )}
-      </RowGroup>
-      <Sheet
-        visible={isShowingAll}
-        scroll={false}
+      <ListPreview
         title="Who is coming"
-        onClose={() => setIsShowingAll(false)}
-      >
-        <BottomSheetFlatList
-          data={participants}
-          keyExtractor={({ user }) => user.id}
-          showsVerticalScrollIndicator={false}
-          renderItem={({ item }) => <ParticipantRow participant={item} divider {...rowProps} />}
-        />
-      </Sheet>
-      {managedParticipant && (
+        items={participants}
+        previewCount={PREVIEW_COUNT}
+        getKey={({ user }) => user.id}
+        getSearchText={({ user }) => formatSearchText(user)}
+        renderRow={(participant, closeListSheet) => (
+          <ParticipantRow
+            crawl={crawl}
+            participant={participant}
+            onPress={() => selectParticipant({ participant, closeListSheet })}
+          />
+        )}
+      />
+      {selection && (
         <ParticipantSheet
           crawl={crawl}
-          participant={managedParticipant}
-          onOpenProfile={openProfile}
-          onClose={() => setManagedParticipant(null)}
+          participant={selection.participant}
+          onOpenProfile={() => openProfile(selection)}
+          onClose={() => setSelection(null)}
         />
       )}
     </>

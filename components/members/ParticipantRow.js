@@ -5,7 +5,7 @@ import ListRow from '../ListRow';
 import StatusTag from './StatusTag';
 
 /** `onPress` applies to everyone but the signed-in user. */
-export default function ParticipantRow({ crawl, participant, onPress, divider }) {
+export default function ParticipantRow({ crawl, participant, onPress }) {
   const { user, teamId, role, status } = participant;
   const isMe = useAuth().user.id === user.id;
   const team = crawl.teams.find(({ id }) => id === teamId);
@@ -21,8 +21,7 @@ export default function ParticipantRow({ crawl, participant, onPress, divider })
       right={
         (role === 'organiser' || status !== 'joined') && <StatusTag participant={participant} />
       }
-      divider={divider}
-      onPress={isMe ? undefined : () => onPress(participant)}
+      onPress={isMe ? undefined : onPress}
     />
   );
 }

@@ -65,7 +65,7 @@ export default function ParticipantSheet({ crawl, participant, onOpenProfile, on
   return (
     <Sheet visible title={user.displayName} subtitle={`@${user.username}`} onClose={onClose}>
       <RowGroup>
-        <ListRow icon={User} title="View profile" onPress={() => onOpenProfile(participant)} />
+        <ListRow icon={User} title="View profile" onPress={onOpenProfile} />
         {hasJoined && (
           <ListRow
             icon={Crown}

@@ -1,13 +1,12 @@
-import { BottomSheetFlatList } from '@gorhom/bottom-sheet';
 import Scale from 'lucide-react-native/icons/scale';
 import { StyleSheet, View } from 'react-native';
 
 import { useAssignTeams, useBalanceTeams } from '../../hooks/useMembers';
 import useToast from '../../hooks/useToast';
-import { colors, spacing } from '../../styles';
+import { spacing } from '../../styles';
 import Avatar from '../Avatar';
 import Button from '../Button';
-import Sheet from '../Sheet';
+import ListSheet from '../ListSheet';
 import Text from '../Text';
 import TeamChips from './TeamChips';
 
@@ -19,32 +18,28 @@ export default function TeamAssignmentSheet({ crawl, visible, onClose }) {
   const teamSizes = crawl.teams.map(
     (team) => `${team.name} ${players.filter(({ teamId }) => teamId === team.id).length}`,
   );
+  if (!visible) return null;
 
   return (
-    <Sheet
-      visible={visible}
-      scroll={false}
+    <ListSheet
       title="Assign players"
       subtitle={teamSizes.join(' · ')}
+      items={players}
+      getKey={({ user }) => user.id}
+      renderRow={(participant) => <PlayerRow crawl={crawl} participant={participant} />}
+      footer={
+        <Button
+          label="Balance teams"
+          icon={Scale}
+          loading={balancing.isPending}
+          disabledReason={
+            players.length < 2 && 'Invite friends first, then spread them over the teams.'
+          }
+          onPress={() => balancing.mutate(undefined, { onError: showError })}
+        />
+      }
       onClose={onClose}
-    >
-      <BottomSheetFlatList
-        data={players}
-        keyExtractor={({ user }) => user.id}
-        showsVerticalScrollIndicator={false}
-        renderItem={({ item }) => <PlayerRow crawl={crawl} participant={item} />}
-      />
-      <Button
-        label="Balance teams"
-        icon={Scale}
-        loading={balancing.isPending}
-        disabledReason={
-          players.length < 2 && 'Invite friends first, then spread them over the teams.'
-        }
-        onPress={() => balancing.mutate(undefined, { onError: showError })}
-        style={styles.balance}
-      />
-    </Sheet>
+    />
   );
 }
 
@@ -91,9 +86,6 @@ const styles = StyleSheet.create({
     gap: spacing.md,
     paddingTop: spacing.md,
     paddingBottom: spacing.sm,
-    borderBottomWidth: 1,
-    borderBottomColor: colors.border,
   },
   details: { flex: 1, gap: 2 },
-  balance: { marginBottom: spacing.md },
 });

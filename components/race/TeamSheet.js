@@ -4,13 +4,13 @@ import { useState } from 'react';
 import { useRevealStop, useWithdrawRacer } from '../../hooks/useRace';
 import { colors } from '../../styles';
 import { formatCount } from '../../utils/format';
+import { formatSearchText } from '../../utils/formatNames';
 import { findTeam } from '../../utils/liveView';
 import Avatar from '../Avatar';
 import Button from '../Button';
 import ConfirmSheet from '../ConfirmSheet';
 import ListRow from '../ListRow';
-import PagedRowGroup from '../live/PagedRowGroup';
-import Sheet from '../Sheet';
+import ListSheet from '../ListSheet';
 
 /** A team's members. The organiser can reveal its stop and withdraw a racer. */
 export default function TeamSheet({ live, teamId, onClose }) {
@@ -24,49 +24,47 @@ export default function TeamSheet({ live, teamId, onClose }) {
   if (userToWithdraw) {
     return <WithdrawSheet crawlId={crawl.id} user={userToWithdraw} onClose={onClose} />;
   }
+
+  const isMissing = (user) => team.missingUserIds.includes(user.id);
   return (
-    <Sheet
-      visible
+    <ListSheet
       title={team.name}
       subtitle={`${team.progress} of ${stops.length} stops · ${formatCount(team.sabotageLeft, 'sabotage')} left`}
+      header={team.users.length === 0 ? <ListRow card title="Nobody is on this team" /> : null}
+      items={[...team.users].sort((a, b) => isMissing(b) - isMissing(a))}
+      getKey={(user) => user.id}
+      getSearchText={formatSearchText}
+      renderRow={(user) => (
+        <ListRow
+          left={<Avatar user={user} size={36} />}
+          title={user.id === userId ? 'You' : user.displayName}
+          subtitle={isMissing(user) && 'Not at the final stop yet'}
+          subtitleColor={colors.warning}
+          actions={
+            canManage && (
+              <Button
+                compact
+                variant="text"
+                label="Withdraw"
+                aria-label={`Withdraw ${user.displayName}`}
+                onPress={() => setUserToWithdraw(user)}
+              />
+            )
+          }
+        />
+      )}
+      footer={
+        canManage &&
+        team.isCurrentStopHidden && (
+          <Button
+            icon={Eye}
+            label={`Reveal stop ${team.progress + 1}`}
+            onPress={() => setIsRevealing(true)}
+          />
+        )
+      }
       onClose={onClose}
-    >
-      {team.users.length === 0 ? (
-        <ListRow card title="Nobody is on this team" />
-      ) : (
-        <PagedRowGroup
-          items={team.users}
-          isPinned={(user) => team.missingUserIds.includes(user.id)}
-          renderRow={(user) => (
-            <ListRow
-              key={user.id}
-              left={<Avatar user={user} size={36} />}
-              title={user.id === userId ? 'You' : user.displayName}
-              subtitle={team.missingUserIds.includes(user.id) && 'Not at the final stop yet'}
-              subtitleColor={colors.warning}
-              actions={
-                canManage && (
-                  <Button
-                    compact
-                    variant="text"
-                    label="Withdraw"
-                    aria-label={`Withdraw ${user.displayName}`}
-                    onPress={() => setUserToWithdraw(user)}
-                  />
-                )
-              }
-            />
-          )}
-        />
-      )}
-      {canManage && team.isCurrentStopHidden && (
-        <Button
-          icon={Eye}
-          label={`Reveal stop ${team.progress + 1}`}
-          onPress={() => setIsRevealing(true)}
-        />
-      )}
-    </Sheet>
+    />
   );
 }
 

@@ -1,25 +1,25 @@
 import { colors } from '../../styles';
 import { formatCount, formatSignedNumber } from '../../utils/format';
+import { formatSearchText } from '../../utils/formatNames';
 import { formatGolfResult } from '../../utils/golf';
 import { findTeam } from '../../utils/liveView';
 import Avatar from '../Avatar';
+import ListPreview from '../ListPreview';
 import ListRow from '../ListRow';
-import PagedRowGroup from '../live/PagedRowGroup';
 import Tag from '../Tag';
 import Rank from './Rank';
 
-const INITIAL_ROW_COUNT = 5;
-
 /** The players, best first, with the points that each earned. The user's row is always shown. */
-export default function PlayerList({ crawl, players, userId }) {
+export default function PlayerList({ title, crawl, players, userId }) {
   return (
-    <PagedRowGroup
+    <ListPreview
+      title={title}
       items={players}
-      initialCount={INITIAL_ROW_COUNT}
+      getKey={(player) => player.userId}
+      getSearchText={({ user }) => formatSearchText(user)}
       isPinned={(player) => player.userId === userId}
       renderRow={(player) => (
         <ListRow
-          key={player.userId}
           testID="player-result"
           left={
             <>

@@ -15,13 +15,14 @@ import TeamResultCard from './TeamResultCard';
 export default function ResultDetails({ results, standings }) {
   const { crawl, players, golf } = results;
   const { id: userId } = useAuth().user;
+  const playerListTitle = crawl.mode === 'race' ? 'Points earned' : 'Standings';
   if (players.length === 0) return null;
 
   return (
     <>
       {crawl.mode === 'race' && <RaceDetails results={results} standings={standings} />}
-      <SectionLabel>{crawl.mode === 'race' ? 'Points earned' : 'Standings'}</SectionLabel>
-      <PlayerList crawl={crawl} players={players} userId={userId} />
+      <SectionLabel>{playerListTitle}</SectionLabel>
+      <PlayerList title={playerListTitle} crawl={crawl} players={players} userId={userId} />
       {golf && (
         <>
           <SectionLabel>The card</SectionLabel>

@@ -177,9 +177,13 @@ module.exports = {
     const phone = await openLiveCrawl(openApp, alex, bars[11]);
     await scrollTo(phone, 'Player 6');
     await phone.capture('golf-18-holes');
+    await captureSheet(phone, 'golf-all-players', 'See all 30');
+    await captureSheet(phone, 'golf-end-30-players', 'Crawl menu', 'End crawl');
+    await captureSheet(phone, 'home-safe-30-players', /Home safe/);
     await captureResults(phone, alex, crawl, 'results-golf-18-holes');
     await scrollTo(phone, 'The card');
     await phone.capture('results-golf-card');
+    await captureSheet(phone, 'share-18-stops', 'Share the night');
   },
 
   async longRace(openApp) {
