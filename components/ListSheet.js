@@ -83,7 +83,7 @@ function VirtualisedRows({ items, getKey, renderRow, getSearchText, header, colu
         keyboardShouldPersistTaps="handled"
         showsVerticalScrollIndicator={false}
         ItemSeparatorComponent={RowDivider}
-        ListHeaderComponent={header}
+        ListHeaderComponent={searchTerm ? null : header}
         ListEmptyComponent={searchTerm ? NoMatches : null}
       />
     </>

@@ -40,7 +40,7 @@ function Step({ name, rank, color, users, score, isWinner }) {
         variant="bodyStrong"
         color={color}
         align="center"
-        numberOfLines={2}
+        numberOfLines={1}
         maxFontSizeMultiplier={1.3}
       >
         {name}

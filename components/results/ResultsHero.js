@@ -12,10 +12,9 @@ import { FLOATING_HEADER_HEIGHT } from '../live/FloatingHeader';
 import Text from '../Text';
 import Confetti from './Confetti';
 import Glow from './Glow';
+import Headline from './Headline';
 import Podium from './Podium';
 import RouteSketch from './RouteSketch';
-
-const MAX_DISPLAY_LENGTH = 18;
 
 export default function ResultsHero({ results, standings }) {
   const { crawl, players } = results;
@@ -37,13 +36,7 @@ export default function ResultsHero({ results, standings }) {
         <Text variant="overline" color={colors.textAccent} align="center">
           {crawl.title}
         </Text>
-        <Text
-          role="heading"
-          variant={headline.length > MAX_DISPLAY_LENGTH ? 'largeTitle' : 'display'}
-          align="center"
-        >
-          {headline}
-        </Text>
+        <Headline text={headline} align="center" />
         {hasPodium ? (
           <Podium standings={standings} />
         ) : (

@@ -1,6 +1,6 @@
 import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
-import Svg, { Line, Polyline } from 'react-native-svg';
+import Svg, { Circle, Line, Polyline } from 'react-native-svg';
 
 import { colors } from '../../styles';
 import { layOutBadges } from '../../utils/badgeLayout';
@@ -12,6 +12,8 @@ const PADDING = { top: 18, right: 18, bottom: 18, left: 18 };
 const MIN_RADIUS_M = 30;
 const BADGE_SIZE = 24;
 const BADGE_GAP = 2;
+// More badges would hide the line, so a longer route numbers only its ends.
+const MAX_BADGE_COUNT = 8;
 
 /** The route as a glowing line with numbered stops. Unlike a native map, it can be captured. */
 export default function RouteSketch({ stops, height }) {
@@ -42,7 +44,9 @@ export default function RouteSketch({ stops, height }) {
     strokeLinecap: 'round',
     strokeLinejoin: 'round',
   };
-  const stopPoints = visibleStops.map(({ bar }) => projectToCanvas(bar));
+  const numberedStops =
+    visibleStops.length > MAX_BADGE_COUNT ? [visibleStops[0], visibleStops.at(-1)] : visibleStops;
+  const stopPoints = numberedStops.map(({ bar }) => projectToCanvas(bar));
   const badgeCenters = layOutBadges(stopPoints, BADGE_SIZE + BADGE_GAP, size);
 
   return (
@@ -68,8 +72,22 @@ export default function RouteSketch({ stops, height }) {
                 stroke={colors.textMuted}
               />
             ))}
+            {visibleStops.map(({ id, bar }) => {
+              const { x, y } = projectToCanvas(bar);
+              return (
+                <Circle
+                  key={id}
+                  cx={x}
+                  cy={y}
+                  r={4}
+                  fill={colors.primary}
+                  stroke={colors.text}
+                  strokeWidth={1.5}
+                />
+              );
+            })}
           </Svg>
-          {visibleStops.map(({ id, order }, index) => {
+          {numberedStops.map(({ id, order }, index) => {
             const { x, y } = badgeCenters[index];
             return (
               <StopBadge key={id} number={order} style={[styles.badge, { left: x, top: y }]} />

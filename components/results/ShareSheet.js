@@ -13,6 +13,7 @@ import Logo from '../Logo';
 import Sheet from '../Sheet';
 import Text from '../Text';
 import Glow from './Glow';
+import Headline from './Headline';
 import RouteSketch from './RouteSketch';
 
 const SKETCH_HEIGHT_RATIO = 0.25;
@@ -41,7 +42,7 @@ export default function ShareSheet({ results, standings, onClose }) {
             <PictureText variant="overline" color={colors.textAccent}>
               {crawl.title}
             </PictureText>
-            <PictureText variant="largeTitle">{formatHeadline(results, standings)}</PictureText>
+            <Headline text={formatHeadline(results, standings)} allowFontScaling={false} />
           </View>
           <RouteSketch
             stops={crawl.stops}
