@@ -4,7 +4,9 @@ import Info from 'lucide-react-native/icons/info';
 import Snowflake from 'lucide-react-native/icons/snowflake';
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import X from 'lucide-react-native/icons/x';
+import { useContext } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { MaxFontScaleContext } from '../context/MaxFontScaleContext';
 import useAnnouncement from '../hooks/useAnnouncement';
 import { colors, getTint, radius, sizes, spacing } from '../styles';
 import IconButton from './IconButton';
@@ -33,7 +35,7 @@ export default function Banner({
   style,
 }) {
   const { color } = TONES[tone];
-  const { fontScale } = useWindowDimensions();
+  const fontScale = Math.min(useWindowDimensions().fontScale, useContext(MaxFontScaleContext));
   useAnnouncement(tone === 'danger' && message);
 
   return (
@@ -90,6 +92,7 @@ const styles = StyleSheet.create({
     minWidth: sizes.touchTarget,
     alignItems: 'center',
     justifyContent: 'center',
+    paddingVertical: spacing.sm,
   },
   dismiss: { marginRight: -spacing.md },
 });

@@ -37,7 +37,12 @@ export default function Chip({ label, icon: Icon, selected, onPress, style, ...p
 }
 
 const styles = StyleSheet.create({
-  target: { minHeight: sizes.touchTarget, maxWidth: '100%', justifyContent: 'center' },
+  target: {
+    minHeight: sizes.touchTarget,
+    maxWidth: '100%',
+    justifyContent: 'center',
+    paddingVertical: spacing.xs,
+  },
   pill: {
     minHeight: 36,
     minWidth: sizes.touchTarget,
@@ -46,6 +51,7 @@ const styles = StyleSheet.create({
     justifyContent: 'center',
     gap: 6,
     paddingHorizontal: spacing.md,
+    paddingVertical: 3,
     borderWidth: 1,
     borderColor: colors.border,
     borderRadius: radius.pill,

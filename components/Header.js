@@ -1,5 +1,5 @@
 import { StyleSheet, View } from 'react-native';
-import { sizes, spacing } from '../styles';
+import { maxFontScales, sizes, spacing } from '../styles';
 import BackButton from './BackButton';
 import Text from './Text';
 
@@ -14,7 +14,7 @@ export default function Header({ title, large = false, back = 'back', onBack, ri
             role="heading"
             variant={large ? 'largeTitle' : 'subheading'}
             numberOfLines={1}
-            maxFontSizeMultiplier={1.4}
+            maxFontSizeMultiplier={maxFontScales.pinned}
           >
             {title}
           </Text>

@@ -1,5 +1,6 @@
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import { StyleSheet, View } from 'react-native';
+import { useLargeTextLayout } from '../hooks/useLargeTextLayout';
 import { colors, radius, sizes, spacing } from '../styles';
 import Text from './Text';
 import Touchable from './Touchable';
@@ -7,6 +8,7 @@ import Touchable from './Touchable';
 /**
  * `left` and `right` are nodes inside the pressable area; `actions` holds buttons outside it.
  * `card` draws the row as a card. A pressable row with neither `right` nor `actions` has a chevron.
+ * Under large text the chevron is dropped, and what does not fit beside the text wraps.
  */
 export default function ListRow({
   title,
@@ -25,16 +27,22 @@ export default function ListRow({
   style,
   ...pressableProps
 }) {
+  const { isLargeText, rowStyle, textStyle } = useLargeTextLayout();
   const Body = pressableProps.onPress ? Touchable : View;
   const hasChevron = chevron ?? (Boolean(pressableProps.onPress) && !right && !actions);
 
   return (
-    <View style={[styles.row, card && styles.card, divider && styles.divider, style]}>
-      <Body style={[styles.body, card && styles.cardBody]} {...pressableProps}>
+    <View
+      style={[!isLargeText && styles.row, card && styles.card, divider && styles.divider, style]}
+    >
+      <Body
+        style={[styles.body, isLargeText ? rowStyle : styles.fill, card && styles.cardBody]}
+        {...pressableProps}
+      >
         {Icon && <Icon size={22} color={iconColor} />}
         {left}
-        <View style={styles.text}>
-          <Text variant="bodyStrong" color={titleColor} numberOfLines={2}>
+        <View style={[styles.fill, textStyle]}>
+          <Text variant="bodyStrong" color={titleColor} numberOfLines={isLargeText ? 4 : 2}>
             {title}
           </Text>
           {subtitle ? (
@@ -44,9 +52,15 @@ export default function ListRow({
           ) : null}
         </View>
         {right}
-        {hasChevron && <ChevronRight size={sizes.icon} color={colors.textMuted} />}
+        {hasChevron && !isLargeText && <ChevronRight size={sizes.icon} color={colors.textMuted} />}
       </Body>
-      {actions && <View style={[styles.actions, card && styles.cardActions]}>{actions}</View>}
+      {actions && (
+        <View
+          style={[styles.actions, card && styles.cardActions, isLargeText && styles.stackedActions]}
+        >
+          {actions}
+        </View>
+      )}
     </View>
   );
 }
@@ -61,7 +75,6 @@ const styles = StyleSheet.create({
   },
   divider: { borderBottomWidth: 1, borderBottomColor: colors.border },
   body: {
-    flex: 1,
     minHeight: sizes.control,
     flexDirection: 'row',
     alignItems: 'center',
@@ -69,7 +82,8 @@ const styles = StyleSheet.create({
     paddingVertical: spacing.md,
   },
   cardBody: { paddingHorizontal: spacing.lg, paddingVertical: 14 },
-  text: { flex: 1 },
+  fill: { flex: 1 },
   actions: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm, marginLeft: spacing.sm },
   cardActions: { marginLeft: 0, paddingRight: spacing.md },
+  stackedActions: { justifyContent: 'flex-end', paddingBottom: spacing.md },
 });

@@ -1,5 +1,6 @@
 import CircleCheck from 'lucide-react-native/icons/circle-check';
 import { StyleSheet, View } from 'react-native';
+import { useLargeTextLayout } from '../hooks/useLargeTextLayout';
 import { applyOpacity, colors, spacing } from '../styles';
 import { playSelectionHaptic } from '../utils/haptics';
 import Card from './Card';
@@ -18,12 +19,14 @@ export default function OptionCard({
   style,
   ...pressableProps
 }) {
+  const { rowStyle, textStyle } = useLargeTextLayout();
   return (
     <Card
       role="radio"
       aria-checked={selected}
       style={[
         styles.card,
+        rowStyle,
         selected && styles.selected,
         pressableProps.disabled && styles.disabled,
         style,
@@ -36,15 +39,17 @@ export default function OptionCard({
     >
       {icon && <IconTile icon={icon} color={color} size={52} round />}
       {left}
-      <View style={styles.text}>
-        <Text variant="bodyStrong">{title}</Text>
-        {subtitle ? (
-          <Text variant="small" muted>
-            {subtitle}
-          </Text>
-        ) : null}
+      <View style={[styles.content, textStyle]}>
+        <View style={styles.text}>
+          <Text variant="bodyStrong">{title}</Text>
+          {subtitle ? (
+            <Text variant="small" muted>
+              {subtitle}
+            </Text>
+          ) : null}
+        </View>
+        {selected && <CircleCheck size={24} color={colors.textAccent} />}
       </View>
-      {selected && <CircleCheck size={24} color={colors.textAccent} />}
     </Card>
   );
 }
@@ -57,5 +62,6 @@ const styles = StyleSheet.create({
     boxShadow: `inset 0 0 0 1px ${colors.glow}`,
   },
   disabled: { opacity: 0.5 },
+  content: { flex: 1, flexDirection: 'row', alignItems: 'center', gap: spacing.md },
   text: { flex: 1 },
 });

@@ -2,7 +2,8 @@ import { BottomTabBarHeightContext } from '@react-navigation/bottom-tabs';
 import { useContext } from 'react';
 import { KeyboardAvoidingView, ScrollView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { colors, spacing } from '../styles';
+import { MaxFontScaleContext } from '../context/MaxFontScaleContext';
+import { colors, maxFontScales, spacing } from '../styles';
 import PullToRefresh from './PullToRefresh';
 
 /**
@@ -63,7 +64,9 @@ export default function Screen({
         </View>
       )}
       {footer && (
-        <View style={[styles.footer, { paddingBottom: bottomInset + spacing.md }]}>{footer}</View>
+        <View style={[styles.footer, { paddingBottom: bottomInset + spacing.md }]}>
+          <MaxFontScaleContext value={maxFontScales.pinned}>{footer}</MaxFontScaleContext>
+        </View>
       )}
     </KeyboardAvoidingView>
   );

@@ -1,5 +1,5 @@
 import { StyleSheet, View } from 'react-native';
-import { colors, radius, sizes, spacing } from '../styles';
+import { colors, maxFontScales, radius, sizes, spacing } from '../styles';
 import { playSelectionHaptic } from '../utils/haptics';
 import Text from './Text';
 import Touchable from './Touchable';
@@ -28,7 +28,7 @@ export default function SegmentedControl({ label, options, value, onChange, disa
                 variant="smallStrong"
                 muted={!isSelected}
                 numberOfLines={1}
-                maxFontSizeMultiplier={1.4}
+                maxFontSizeMultiplier={maxFontScales.pinned}
               >
                 {option.label}
               </Text>

@@ -37,6 +37,7 @@ export default function Stepper({
       />
       <Text
         variant={large ? 'display' : 'subheading'}
+        maxFontSizeMultiplier={large ? 1.3 : 1.5}
         align="center"
         aria-live="polite"
         aria-label={`${label}: ${formatValue(value)}`}

@@ -2,7 +2,7 @@ import { useBottomSheetInternal } from '@gorhom/bottom-sheet';
 import { useState } from 'react';
 import { StyleSheet, TextInput, View } from 'react-native';
 import useAnnouncement from '../hooks/useAnnouncement';
-import { colors, fonts, radius, sizes, spacing } from '../styles';
+import { colors, fonts, maxFontScales, radius, sizes, spacing } from '../styles';
 import Text from './Text';
 
 /**
@@ -66,7 +66,7 @@ export default function TextField({
           placeholderTextColor={colors.textMuted}
           selectionColor={colors.textAccent}
           keyboardAppearance="dark"
-          maxFontSizeMultiplier={2}
+          maxFontSizeMultiplier={maxFontScales.content}
           style={[styles.input, inputProps.multiline && styles.multiline]}
           onFocus={handleFocus}
           onBlur={handleBlur}

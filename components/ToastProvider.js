@@ -4,7 +4,7 @@ import { Snackbar } from 'react-native-paper';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { getErrorMessage } from '../api/client';
 import { useIsSheetOpen } from '../context/OpenSheetsContext';
-import { colors, radius, shadows, sizes, spacing, typography } from '../styles';
+import { colors, maxFontScales, radius, shadows, sizes, spacing, typography } from '../styles';
 import { playWarningHaptic } from '../utils/haptics';
 import { TONES } from './Banner';
 import Text from './Text';
@@ -68,6 +68,7 @@ function Toast({ message, tone, actionLabel, onAction, visible, isAtTop, onDismi
     onPress: () => onAction(),
     labelStyle: typography.smallStrong,
     contentStyle: styles.action,
+    maxFontSizeMultiplier: maxFontScales.pinned,
   };
 
   return (
@@ -84,7 +85,11 @@ function Toast({ message, tone, actionLabel, onAction, visible, isAtTop, onDismi
     >
       <View style={styles.content}>
         <Icon size={sizes.icon} color={color} />
-        <Text variant="smallStrong" style={styles.message}>
+        <Text
+          variant="smallStrong"
+          maxFontSizeMultiplier={maxFontScales.pinned}
+          style={styles.message}
+        >
           {message}
         </Text>
       </View>
@@ -103,6 +108,6 @@ const styles = StyleSheet.create({
     ...shadows.floating,
   },
   content: { flexDirection: 'row', alignItems: 'center', gap: spacing.md },
-  message: { flex: 1 },
+  message: { flex: 1, minWidth: 0 },
   action: { minHeight: sizes.touchTarget },
 });

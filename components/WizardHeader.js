@@ -1,5 +1,5 @@
 import { StyleSheet, View } from 'react-native';
-import { colors, radius, spacing } from '../styles';
+import { colors, maxFontScales, radius, spacing } from '../styles';
 import BackButton from './BackButton';
 import Text from './Text';
 
@@ -23,7 +23,7 @@ export default function WizardHeader({
           <View key={index} style={[styles.segment, index < step && styles.reached]} />
         ))}
       </View>
-      <Text variant="overline" muted aria-hidden maxFontSizeMultiplier={1.4}>
+      <Text variant="overline" muted aria-hidden maxFontSizeMultiplier={maxFontScales.pinned}>
         {step} of {stepCount}
       </Text>
     </View>

@@ -6,7 +6,7 @@ import { colors, radius, sizes } from '../styles';
 export default function AppleButton({ onPress, style }) {
   return (
     <Touchable onPress={onPress} style={[styles.button, style]}>
-      <Text variant="button" color={colors.black}>
+      <Text variant="button" color={colors.black} allowFontScaling={false}>
         Continue with Apple
       </Text>
     </Touchable>

@@ -23,6 +23,8 @@ import { getRegionAround } from '../utils/geo';
 import { playSelectionHaptic } from '../utils/haptics';
 
 const MAP_HEIGHT_RATIO = 0.22;
+// Keeps the map's credit link clear of the buttons above it.
+const MIN_MAP_HEIGHT = 100;
 const MAP_RADIUS_M = CHECK_IN_RADIUS_M * 1.2;
 
 export default function BarDetailScreen({ route }) {
@@ -35,7 +37,10 @@ export default function BarDetailScreen({ route }) {
   const detail = query.data;
   const bar = detail?.bar ?? listedBar;
   // The map does not scroll, so it gives way to large text.
-  const mapHeight = Math.round((height * MAP_HEIGHT_RATIO) / Math.max(1, fontScale));
+  const mapHeight = Math.max(
+    MIN_MAP_HEIGHT,
+    Math.round((height * MAP_HEIGHT_RATIO) / Math.max(1, fontScale)),
+  );
 
   return (
     <Screen

@@ -88,7 +88,7 @@ function JoinForm({ linkedCode, navigation }) {
         <TextField
           label="Join code"
           icon={Hash}
-          placeholder={`${JOIN_CODE_LENGTH} letters and numbers`}
+          placeholder={`${JOIN_CODE_LENGTH} characters`}
           hint={preview ? undefined : 'You can paste the whole invitation link too.'}
           error={canRetry ? undefined : error?.message}
           value={joinCode}

@@ -72,7 +72,9 @@ function Identity({ user }) {
       <Text role="heading" variant="title" align="center">
         {user.displayName}
       </Text>
-      <Text muted>@{user.username}</Text>
+      <Text muted align="center">
+        @{user.username}
+      </Text>
     </View>
   );
 }
@@ -80,7 +82,7 @@ function Identity({ user }) {
 function ProfileSkeleton() {
   return (
     <View style={styles.skeleton}>
-      <View style={[styles.identity, styles.skeleton]}>
+      <View style={[styles.identity, styles.skeleton, styles.centered]}>
         <Skeleton width={AVATAR_SIZE} height={AVATAR_SIZE} borderRadius={radius.pill} />
         <Skeleton width={140} height={24} />
       </View>
@@ -91,7 +93,8 @@ function ProfileSkeleton() {
 }
 
 const styles = StyleSheet.create({
-  identity: { alignItems: 'center', paddingTop: spacing.lg },
-  avatar: { marginBottom: spacing.md },
+  identity: { paddingTop: spacing.lg },
+  avatar: { alignSelf: 'center', marginBottom: spacing.md },
+  centered: { alignItems: 'center' },
   skeleton: { gap: spacing.lg },
 });

@@ -21,7 +21,7 @@ export default function WelcomeScreen({ navigation }) {
         <Button label="Get started" onPress={() => navigation.navigate('AgeCheck')} />
         <Button label="Sign in" variant="secondary" onPress={() => navigation.navigate('Email')} />
         <View style={styles.legal}>
-          <Text variant="caption" muted>
+          <Text variant="caption" muted align="center">
             For adults of legal drinking age.
           </Text>
           <View style={styles.links}>

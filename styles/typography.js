@@ -12,6 +12,12 @@ export const fonts = {
   bold: 'Montserrat_700Bold',
 };
 
+/**
+ * The most that the system's text size enlarges text. `content` scrolls. `pinned` text, such as a
+ * header or a footer, takes its room from the content.
+ */
+export const maxFontScales = { content: 2, pinned: 1.4 };
+
 export const typography = {
   display: { fontFamily: fonts.bold, fontSize: 36, lineHeight: 44 },
   largeTitle: { fontFamily: fonts.bold, fontSize: 28, lineHeight: 34 },

@@ -3,6 +3,7 @@ import Trophy from 'lucide-react-native/icons/trophy';
 import { memo } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useAuth } from '../../context/AuthContext';
+import { useLargeTextLayout } from '../../hooks/useLargeTextLayout';
 import { colors, fonts, radius, sizes, spacing } from '../../styles';
 import { describeFeedItem } from '../../utils/activity';
 import { countCalendarDays, formatRelativeTime, formatTime } from '../../utils/format';
@@ -26,6 +27,7 @@ function formatItemTime(time) {
 
 function FeedCard({ item }) {
   const navigation = useNavigation();
+  const { rowStyle, textStyle } = useLargeTextLayout();
   const isOwn = useAuth().user.id === item.user.id;
   const { action, subject, detail } = describeFeedItem(item);
   const caption = item.photos?.find((photo) => photo.caption)?.caption;
@@ -35,7 +37,7 @@ function FeedCard({ item }) {
 
   return (
     <Card style={styles.card}>
-      <View style={styles.row}>
+      <View style={[styles.row, rowStyle]}>
         <Touchable
           aria-label={isOwn ? 'Your profile' : `${item.user.displayName}'s profile`}
           onPress={() => navigation.navigate(...userRoute)}
@@ -43,10 +45,10 @@ function FeedCard({ item }) {
           <Avatar user={item.user} size={sizes.touchTarget} />
         </Touchable>
         <Touchable
-          style={styles.body}
+          style={[styles.body, rowStyle, textStyle]}
           onPress={() => navigation.navigate(...getItemRoute(item, isOwn))}
         >
-          <View style={styles.text}>
+          <View style={[styles.text, textStyle]}>
             <Text variant="small">
               <Text variant="small" style={styles.emphasis}>
                 {isOwn ? 'You' : item.user.displayName}

@@ -4,6 +4,7 @@ import Clock from 'lucide-react-native/icons/clock';
 import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 
+import { useLargeTextLayout } from '../../hooks/useLargeTextLayout';
 import { colors, sizes, spacing } from '../../styles';
 import { formatWeekday } from '../../utils/format';
 import { formatSpans } from '../../utils/openStatus';
@@ -14,6 +15,7 @@ import Text from '../Text';
 /** Today's hours, which expand to the `week`. Hours that did not parse show as `rawHours`. */
 export default function OpeningHoursCard({ week, rawHours }) {
   const [isExpanded, setIsExpanded] = useState(false);
+  const { isLargeText } = useLargeTextLayout();
   if (week.length === 0) {
     return (
       <ListRow
@@ -43,9 +45,9 @@ export default function OpeningHoursCard({ week, rawHours }) {
             const textProps =
               day === today ? { variant: 'smallStrong' } : { variant: 'small', muted: true };
             return (
-              <View key={day.date} accessible style={styles.day}>
+              <View key={day.date} accessible style={!isLargeText && styles.day}>
                 <Text {...textProps}>{formatWeekday(day.date, 'UTC', 'long')}</Text>
-                <Text {...textProps} align="right" style={styles.hours}>
+                <Text {...textProps} style={[styles.hours, !isLargeText && styles.hoursColumn]}>
                   {day.spans.length > 0 ? formatSpans(day.spans) : 'Closed'}
                 </Text>
               </View>
@@ -66,5 +68,6 @@ const styles = StyleSheet.create({
     borderTopColor: colors.border,
   },
   day: { flexDirection: 'row', gap: spacing.md },
-  hours: { flex: 1, fontVariant: ['tabular-nums'] },
+  hours: { fontVariant: ['tabular-nums'] },
+  hoursColumn: { flex: 1, textAlign: 'right' },
 });

@@ -2,6 +2,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { getServerTime } from '../../api/serverClock';
 import { CRAWL_MODES } from '../../constants/crawlModes';
+import { useLargeTextLayout } from '../../hooks/useLargeTextLayout';
 import { colors, spacing } from '../../styles';
 import {
   formatCount,
@@ -35,13 +36,14 @@ function getStatusTag({ state, myStatus, startAt, isSurprise, routeDistanceM }) 
 
 /** One crawl of a list. `crawl` is a CrawlSummary. */
 export default function CrawlCard({ crawl, onPress }) {
+  const { isLargeText } = useLargeTextLayout();
   const tag = getStatusTag(crawl);
   const details = `${formatDateTime(crawl.startAt)} · ${formatCount(crawl.stopCount, 'stop')}`;
   const label = [crawl.title, CRAWL_MODES[crawl.mode].label, details, tag?.label];
   return (
     <Card aria-label={label.filter(Boolean).join(', ')} onPress={onPress} style={styles.card}>
       <View style={styles.text}>
-        <Text variant="bodyStrong" numberOfLines={2}>
+        <Text variant="bodyStrong" numberOfLines={isLargeText ? 4 : 2}>
           {crawl.title}
         </Text>
         <Text variant="small" muted>
@@ -49,10 +51,11 @@ export default function CrawlCard({ crawl, onPress }) {
         </Text>
         <View style={styles.status}>
           <AvatarStack users={crawl.participants} totalCount={crawl.participantCount} />
+          {isLargeText && <Tag {...CRAWL_MODES[crawl.mode]} />}
           {tag && <Tag {...tag} />}
         </View>
       </View>
-      <KindIcon mode={crawl.mode} size={56} />
+      {!isLargeText && <KindIcon mode={crawl.mode} size={56} />}
     </Card>
   );
 }

@@ -2,6 +2,7 @@ import Radio from 'lucide-react-native/icons/radio';
 import { StyleSheet, View } from 'react-native';
 
 import { useLiveCrawl } from '../../hooks/useLiveCrawl';
+import { useLargeTextLayout } from '../../hooks/useLargeTextLayout';
 import { colors, radius, spacing } from '../../styles';
 import { formatCount } from '../../utils/format';
 import AvatarStack from '../AvatarStack';
@@ -28,6 +29,7 @@ function listMapStops({ crawl, stops, groupStopId, nextStopId }) {
 
 /** The crawl that is running now, with its progress on a map. `crawl` is a CrawlSummary. */
 export default function LiveCrawlCard({ crawl, onPress }) {
+  const { rowStyle, textStyle } = useLargeTextLayout();
   const liveState = useLiveCrawl(crawl.id).data;
   const progress = liveState ? describeProgress(liveState) : formatCount(crawl.stopCount, 'stop');
   const stops = liveState ? listMapStops(liveState) : [];
@@ -54,9 +56,9 @@ export default function LiveCrawlCard({ crawl, onPress }) {
       <Touchable
         aria-label={`${crawl.title}, live, ${progress}`}
         onPress={onPress}
-        style={styles.footer}
+        style={[styles.footer, rowStyle]}
       >
-        <View style={styles.text}>
+        <View style={[styles.text, textStyle]}>
           <Text variant="bodyStrong" numberOfLines={2}>
             {crawl.title}
           </Text>

@@ -1,5 +1,6 @@
 import { StyleSheet, View } from 'react-native';
 
+import { useLargeTextLayout } from '../../hooks/useLargeTextLayout';
 import { colors, spacing } from '../../styles';
 import { formatStopSlot } from '../../utils/stopText';
 import Tag from '../Tag';
@@ -8,12 +9,13 @@ import StopBadge from './StopBadge';
 
 /** The number, name, time and par of a stop, laid out for a row. `children` go under the time. */
 export default function StopSummary({ stop, number, showPar, children }) {
+  const { isLargeText } = useLargeTextLayout();
   return (
     <View style={styles.row}>
       <StopBadge number={number} isHidden={!stop.bar} />
       <View style={styles.details}>
         <View style={styles.text}>
-          <Text variant="bodyStrong" muted={!stop.bar} numberOfLines={2}>
+          <Text variant="bodyStrong" muted={!stop.bar} numberOfLines={isLargeText ? 4 : 2}>
             {stop.bar?.name ?? `Mystery stop ${number}`}
           </Text>
           <Text variant="small" color={stop.isClosedOnArrival ? colors.warning : colors.textMuted}>

@@ -5,7 +5,7 @@ import { useRef, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import useAndroidBack from '../../hooks/useAndroidBack';
-import { colors, radius, spacing } from '../../styles';
+import { colors, maxFontScales, radius, spacing } from '../../styles';
 import { formatCount, formatDate, formatDistance } from '../../utils/format';
 import AddBarRow from '../bars/AddBarRow';
 import BarRow from '../bars/BarRow';
@@ -77,7 +77,7 @@ export default function BarListSheet({
     >
       <View style={styles.header}>
         <Touchable aria-expanded={isExpanded} style={styles.title} onPress={toggleSheet}>
-          <Text variant="subheading" numberOfLines={1} maxFontSizeMultiplier={1.4}>
+          <Text variant="subheading" numberOfLines={1} maxFontSizeMultiplier={maxFontScales.pinned}>
             {bars.length > 0 ? `${formatCount(bars.length, 'bar')} nearby` : 'Bars nearby'}
           </Text>
         </Touchable>

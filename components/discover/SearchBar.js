@@ -2,7 +2,7 @@ import Search from 'lucide-react-native/icons/search';
 import SlidersHorizontal from 'lucide-react-native/icons/sliders-horizontal';
 import { StyleSheet, View } from 'react-native';
 
-import { colors, radius, shadows, sizes, spacing } from '../../styles';
+import { colors, maxFontScales, radius, shadows, sizes, spacing } from '../../styles';
 import IconButton from '../IconButton';
 import Text from '../Text';
 import Touchable from '../Touchable';
@@ -15,7 +15,12 @@ export default function SearchBar({ placeName, filterCount, onSearch, onOpenFilt
     <View style={styles.bar}>
       <Touchable aria-label={LABEL} style={styles.search} onPress={onSearch}>
         <Search size={sizes.icon} color={colors.textMuted} />
-        <Text muted={!placeName} numberOfLines={1} maxFontSizeMultiplier={1.4} style={styles.label}>
+        <Text
+          muted={!placeName}
+          numberOfLines={1}
+          maxFontSizeMultiplier={maxFontScales.pinned}
+          style={styles.label}
+        >
           {placeName ?? LABEL}
         </Text>
       </Touchable>

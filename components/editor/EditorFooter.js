@@ -1,12 +1,14 @@
 import Check from 'lucide-react-native/icons/check';
 
 import { STOP_COUNT } from '../../constants/crawlLimits';
+import { useLargeTextLayout } from '../../hooks/useLargeTextLayout';
 import { getPublishProblem, getSaveProblem } from '../../utils/plan';
 import Button from '../Button';
 import ButtonRow from '../ButtonRow';
 
 /** `pendingAction` names the request in flight, during which both buttons ignore taps. */
 export default function EditorFooter({ plan, isDraft, isSaved, pendingAction, onSave, onPublish }) {
+  const { isLargeText } = useLargeTextLayout();
   const saveProblem = getSaveProblem(plan);
 
   if (!isDraft) {
@@ -24,11 +26,13 @@ export default function EditorFooter({ plan, isDraft, isSaved, pendingAction, on
   }
 
   const publishProblem = getPublishProblem(plan);
+  const saveLabel = isLargeText ? 'Save' : 'Save draft';
   return (
     <ButtonRow note={saveProblem ?? publishProblem}>
       <Button
-        label={isSaved ? 'Saved' : 'Save draft'}
-        icon={isSaved ? Check : undefined}
+        label={isSaved ? 'Saved' : saveLabel}
+        aria-label={isSaved ? 'Saved' : 'Save draft'}
+        icon={isSaved && !isLargeText ? Check : undefined}
         variant="secondary"
         loading={pendingAction === 'save'}
         disabled={isSaved || Boolean(saveProblem)}

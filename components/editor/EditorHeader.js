@@ -6,7 +6,7 @@ import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { TITLE_MAX_LENGTH } from '../../constants/crawlLimits';
-import { colors, sizes, spacing } from '../../styles';
+import { colors, maxFontScales, sizes, spacing } from '../../styles';
 import BackButton from '../BackButton';
 import IconButton from '../IconButton';
 import Text from '../Text';
@@ -62,7 +62,7 @@ export default function EditorHeader({ title, onChangeTitle, isInviting, onInvit
           color={isBlank ? colors.danger : colors.text}
 
           numberOfLines={2}
-          maxFontSizeMultiplier={1.4}
+          maxFontSizeMultiplier={maxFontScales.pinned}
           style={styles.titleText}
         >
           {isBlank ? 'Name your crawl' : title}

@@ -4,6 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import Swipeable from 'react-native-gesture-handler/ReanimatedSwipeable';
 import Sortable from 'react-native-sortables';
 
+import { useLargeTextLayout } from '../../hooks/useLargeTextLayout';
 import { colors, getTint, radius, sizes, spacing } from '../../styles';
 import { formatStopSlot } from '../../utils/stopText';
 import Button from '../Button';
@@ -24,6 +25,7 @@ export default function EditorStop({
   onMove,
   onDelete,
 }) {
+  const { isLargeText } = useLargeTextLayout();
   const accessibilityActions = [
     index > 0 && { name: 'moveUp', label: 'Move earlier' },
     index < stopCount - 1 && { name: 'moveDown', label: 'Move later' },
@@ -36,6 +38,16 @@ export default function EditorStop({
     if (actionName === 'delete') onDelete(stop);
   }
 
+  const swapButton = stop.isClosedOnArrival && (
+    <Button
+      label="Swap"
+      aria-label={`Swap ${stop.bar.name}`}
+      variant="text"
+      compact
+      onPress={() => onSwap(stop)}
+    />
+  );
+
   return (
     <Swipeable
       testID={`swipeable-stop-${index + 1}`}
@@ -44,35 +56,30 @@ export default function EditorStop({
       containerStyle={styles.swipeable}
     >
       <View style={styles.card}>
-        <Touchable
-          aria-label={`Stop ${index + 1}, ${stop.bar.name}, ${formatStopSlot(stop)}`}
-          accessibilityActions={accessibilityActions}
-          onAccessibilityAction={handleAccessibilityAction}
-          onPress={() => onEdit(stop)}
-          style={styles.body}
-        >
-          <StopSummary
-            stop={stop}
-            number={index + 1}
-            showPar={mode === 'golf' && !stop.isClosedOnArrival}
+        <View style={styles.row}>
+          <Touchable
+            aria-label={`Stop ${index + 1}, ${stop.bar.name}, ${formatStopSlot(stop)}`}
+            accessibilityActions={accessibilityActions}
+            onAccessibilityAction={handleAccessibilityAction}
+            onPress={() => onEdit(stop)}
+            style={styles.body}
           >
-            {mode === 'race' && <CluePreview clue={stop.clue} isMeetingPoint={index === 0} />}
-          </StopSummary>
-        </Touchable>
-        {stop.isClosedOnArrival && (
-          <Button
-            label="Swap"
-            aria-label={`Swap ${stop.bar.name}`}
-            variant="text"
-            compact
-            onPress={() => onSwap(stop)}
-          />
-        )}
-        <Sortable.Handle>
-          <View aria-hidden testID={`drag-handle-${index + 1}`} style={styles.handle}>
-            <GripVertical size={sizes.icon} color={colors.textMuted} />
-          </View>
-        </Sortable.Handle>
+            <StopSummary
+              stop={stop}
+              number={index + 1}
+              showPar={mode === 'golf' && !stop.isClosedOnArrival}
+            >
+              {mode === 'race' && <CluePreview clue={stop.clue} isMeetingPoint={index === 0} />}
+            </StopSummary>
+          </Touchable>
+          {!isLargeText && swapButton}
+          <Sortable.Handle>
+            <View aria-hidden testID={`drag-handle-${index + 1}`} style={styles.handle}>
+              <GripVertical size={sizes.icon} color={colors.textMuted} />
+            </View>
+          </Sortable.Handle>
+        </View>
+        {isLargeText && swapButton}
       </View>
     </Swipeable>
   );
@@ -91,7 +98,7 @@ function DeleteAction() {
   return (
     <View aria-hidden style={styles.deleteAction}>
       <Trash size={sizes.icon} color={colors.danger} />
-      <Text variant="smallStrong" color={colors.danger}>
+      <Text variant="smallStrong" color={colors.danger} maxFontSizeMultiplier={1.2}>
         Remove
       </Text>
     </View>
@@ -101,13 +108,12 @@ function DeleteAction() {
 const styles = StyleSheet.create({
   swipeable: { borderRadius: radius.card, backgroundColor: getTint(colors.danger) },
   card: {
-    flexDirection: 'row',
-    alignItems: 'center',
     borderWidth: 1,
     borderColor: colors.border,
     borderRadius: radius.card,
     backgroundColor: colors.surface,
   },
+  row: { flexDirection: 'row', alignItems: 'center' },
   body: { flex: 1 },
   clue: { marginTop: 2 },
   handle: {

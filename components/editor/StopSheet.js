@@ -87,7 +87,7 @@ function StopForm({ stop, index, stopCount, mode, onChange, onMove, onSwap, onDe
               disabled={index === 0}
               onPress={() => onMove(stop, index - 1)}
             />
-            <Text variant="subheading" aria-live="polite">
+            <Text variant="subheading" maxFontSizeMultiplier={1.5} aria-live="polite">
               {index + 1} of {stopCount}
             </Text>
             <IconButton
@@ -141,9 +141,7 @@ function StopForm({ stop, index, stopCount, mode, onChange, onMove, onSwap, onDe
 function SettingRow({ label, children }) {
   return (
     <View style={styles.setting}>
-      <Text variant="bodyStrong" style={styles.settingLabel}>
-        {label}
-      </Text>
+      <Text variant="bodyStrong">{label}</Text>
       {children}
     </View>
   );
@@ -157,7 +155,6 @@ const styles = StyleSheet.create({
     gap: spacing.sm,
     paddingVertical: spacing.sm,
   },
-  settingLabel: { flexGrow: 1 },
-  control: { minWidth: 176, justifyContent: 'space-between' },
+  control: { minWidth: 176, marginLeft: 'auto', justifyContent: 'space-between' },
   order: { gap: spacing.sm, flexDirection: 'row', alignItems: 'center' },
 });

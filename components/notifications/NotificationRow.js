@@ -1,5 +1,6 @@
 import { StyleSheet, View } from 'react-native';
 import { getNotificationKind } from '../../constants/notificationKinds';
+import { useLargeTextLayout } from '../../hooks/useLargeTextLayout';
 import { applyOpacity, colors, radius, spacing } from '../../styles';
 import { formatRelativeTime } from '../../utils/format';
 import Card from '../Card';
@@ -9,6 +10,7 @@ import Text from '../Text';
 export default function NotificationRow({ notification, onPress }) {
   const { kind, text, isRead, createdAt } = notification;
   const { icon, color } = getNotificationKind(kind);
+  const { isLargeText } = useLargeTextLayout();
   const age = formatRelativeTime(createdAt);
 
   return (
@@ -17,7 +19,7 @@ export default function NotificationRow({ notification, onPress }) {
       style={[styles.row, !isRead && styles.unread]}
       onPress={onPress}
     >
-      <IconTile icon={icon} color={color} size={44} round />
+      {!isLargeText && <IconTile icon={icon} color={color} size={44} round />}
       <View style={styles.text}>
         <Text variant={isRead ? 'small' : 'smallStrong'}>{text}</Text>
         <Text variant="caption" muted>

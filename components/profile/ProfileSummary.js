@@ -3,6 +3,7 @@ import Pencil from 'lucide-react-native/icons/pencil';
 import Users from 'lucide-react-native/icons/users';
 import { StyleSheet, View } from 'react-native';
 import { useFriendships } from '../../hooks/useFriends';
+import { useLargeTextLayout } from '../../hooks/useLargeTextLayout';
 import { colors, radius, spacing } from '../../styles';
 import { formatCount } from '../../utils/format';
 import Avatar from '../Avatar';
@@ -20,13 +21,14 @@ import StatRow from './StatRow';
 /** The top of the Profile tab. `stats` is the query of the user's ProfileStats. */
 export default function ProfileSummary({ user, stats }) {
   const navigation = useNavigation();
+  const { isLargeText } = useLargeTextLayout();
   const pointsTotal = stats.data?.pointsTotal ?? user.pointsTotal;
 
   return (
     <>
-      <Card variant="highlight" style={styles.identity}>
+      <Card variant="highlight" style={isLargeText ? styles.stackedIdentity : styles.identity}>
         <Avatar user={user} size={68} />
-        <View style={styles.names}>
+        <View style={!isLargeText && styles.names}>
           <Text variant="heading" numberOfLines={2}>
             {user.displayName}
           </Text>
@@ -42,6 +44,7 @@ export default function ProfileSummary({ user, stats }) {
         <IconButton
           icon={Pencil}
           label="Edit profile"
+          style={isLargeText && styles.cornerButton}
           onPress={() => navigation.navigate('EditProfile')}
         />
       </Card>
@@ -98,6 +101,8 @@ function FriendsRow({ onPress }) {
 
 const styles = StyleSheet.create({
   identity: { flexDirection: 'row', alignItems: 'center', gap: spacing.md },
+  stackedIdentity: { gap: spacing.sm },
+  cornerButton: { position: 'absolute', top: spacing.lg, right: spacing.lg },
   names: { flex: 1 },
   points: { alignSelf: 'flex-start', marginTop: 6 },
 });
