@@ -30,6 +30,7 @@ require (
 	github.com/tsenart/vegeta/v12 v12.13.1
 	github.com/twpayne/go-polyline v1.1.2
 	github.com/urfave/cli/v3 v3.17.1
+	github.com/vgarvardt/pgx-google-uuid/v5 v5.6.0
 	github.com/wneessen/go-mail v0.8.1
 	golang.org/x/crypto v0.62.0
 	golang.org/x/sync v0.25.0

@@ -11,6 +11,7 @@ import (
 	"github.com/jackc/pgx/v5/stdlib"
 	"github.com/pressly/goose/v3"
 	"github.com/pressly/goose/v3/lock"
+	pgxuuid "github.com/vgarvardt/pgx-google-uuid/v5"
 	"gorm.io/driver/postgres"
 	"gorm.io/gorm"
 	"gorm.io/gorm/logger"
@@ -36,7 +37,7 @@ func Open(settings config.Database) (*gorm.DB, error) {
 	// JIT compilation costs more than any of the API's short queries.
 	connectionConfig.RuntimeParams["jit"] = "off"
 
-	pool := stdlib.OpenDB(*connectionConfig, stdlib.OptionAfterConnect(scanTimesAsUTC))
+	pool := stdlib.OpenDB(*connectionConfig, stdlib.OptionAfterConnect(registerTypes))
 	pool.SetMaxOpenConns(settings.MaxConnections)
 	pool.SetMaxIdleConns(settings.MaxConnections)
 	pool.SetConnMaxIdleTime(maxIdleTime)
@@ -52,7 +53,9 @@ func Open(settings config.Database) (*gorm.DB, error) {
 	return db, nil
 }
 
-func scanTimesAsUTC(_ context.Context, connection *pgx.Conn) error {
+// registerTypes scans times as UTC, and sends UUIDs as bytes instead of converting them through text.
+func registerTypes(_ context.Context, connection *pgx.Conn) error {
+	pgxuuid.Register(connection.TypeMap())
 	connection.TypeMap().RegisterType(&pgtype.Type{
 		Name:  "timestamptz",
 		OID:   pgtype.TimestamptzOID,
