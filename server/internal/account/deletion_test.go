@@ -4,8 +4,10 @@ import (
 	"net/http"
 	"testing"
 
+	"github.com/google/uuid"
 	"github.com/stretchr/testify/assert"
 	"github.com/stretchr/testify/require"
+	"gorm.io/gorm"
 
 	"hopline/internal/openapi"
 	"hopline/internal/servertest"
@@ -116,4 +118,20 @@ func TestConcurrentDeletionsAndCheckInsLeaveTheCrawlWithTheRemainingMember(t *te
 		assert.Equal(t, jon.ID, crawl.GetView(jon).OrganiserID)
 		jon.Delete("/me").RequireSuccess()
 	}
+}
+
+func TestDeletionDoesNotDeadlockWithTheUsersOwnCheckIn(t *testing.T) {
+	server := servertest.New(t)
+	mia := server.SignIn("mia")
+	crawl := server.StartCrawl(openapi.CrawlModePlain, server.SignIn("alex"), mia)
+
+	responses := server.SendDuringTransaction(gorm.Expr("SELECT FROM crawls FOR NO KEY UPDATE"),
+		func() servertest.Response { return mia.Delete("/me") },
+		func() servertest.Response {
+			return mia.WithIdempotencyKey(uuid.NewString()).Post("/check-ins", servertest.NewCheckInInput(crawl.Bars[0]))
+		},
+	)
+
+	responses[0].RequireSuccess()
+	assert.Less(t, responses[1].Status, http.StatusInternalServerError, "body: %s", responses[1].Body)
 }
