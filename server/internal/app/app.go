@@ -70,7 +70,7 @@ func New(settings config.Server, dependencies Dependencies) (*App, error) {
 		Dependencies:   dependencies,
 		Settings:       settings,
 		API:            &api.Server{DB: dependencies.DB},
-		Sessions:       &session.Service{DB: dependencies.DB, Clock: dependencies.Clock, Secret: secret},
+		Sessions:       session.NewService(dependencies.DB, dependencies.Clock, secret),
 		signer:         media.Signer{PublicURL: settings.PublicURL, Secret: secret, Clock: dependencies.Clock},
 		crawls:         crawlstore.Store{DB: dependencies.DB, Clock: dependencies.Clock},
 		metrics:        httpserver.NewMetrics(pool),

@@ -2,7 +2,6 @@ package live
 
 import (
 	"context"
-	"database/sql"
 	"fmt"
 	"math"
 	"time"
@@ -22,26 +21,46 @@ const (
 	coordinateScale = 1e5
 )
 
+// A row of positions exists only for a member of a live crawl who shares their location: leaving,
+// finishing and turning sharing off each delete it. Moving and reading a row check none of these again.
+const (
+	movePositionSQL = `
+		UPDATE positions SET lat = $3, lon = $4, recorded_at = $5
+		WHERE crawl_id = $1 AND user_id = $2 AND EXISTS (SELECT FROM crawls WHERE id = $1 AND started_at > $6)`
+
+	// The locks keep this insert from landing after a concurrent transaction's delete.
+	insertPositionSQL = `
+		INSERT INTO positions (crawl_id, user_id, lat, lon, recorded_at)
+		SELECT crawls.id, users.id, $3, $4, $5
+		FROM crawls
+		JOIN participants ON participants.crawl_id = crawls.id AND participants.status = ANY($7)
+		JOIN users ON users.id = participants.user_id AND users.share_location
+		WHERE crawls.id = $1 AND users.id = $2 AND crawls.state = 'live' AND crawls.started_at > $6
+		FOR SHARE OF crawls, participants, users
+		ON CONFLICT (crawl_id, user_id) DO UPDATE SET lat = excluded.lat, lon = excluded.lon, recorded_at = excluded.recorded_at`
+)
+
 // UpdatePosition stores the position of a member of a live crawl who shares their location.
 func (s *Service) UpdatePosition(ctx context.Context, userID, crawlID uuid.UUID, input openapi.PositionInput) error {
 	now := s.store.Clock.Now()
-	result := s.store.DB.WithContext(ctx).Exec(`
-		INSERT INTO positions (crawl_id, user_id, lat, lon, recorded_at)
-		SELECT crawls.id, users.id, ?, ?, ?
-		FROM participants
-		JOIN crawls ON crawls.id = participants.crawl_id AND crawls.state = 'live' AND crawls.started_at > ?
-		JOIN users ON users.id = participants.user_id AND users.share_location
-		WHERE participants.crawl_id = ? AND participants.user_id = ? AND participants.status IN ?
-		ON CONFLICT (crawl_id, user_id) DO UPDATE SET lat = excluded.lat, lon = excluded.lon, recorded_at = excluded.recorded_at`,
-		roundCoordinate(input.Lat), roundCoordinate(input.Lon), now,
-		now.Add(-rules.MaxLiveDuration), crawlID, userID, model.MemberStatuses)
-	if result.Error != nil {
-		return fmt.Errorf("store a position in crawl %s: %w", crawlID, result.Error)
+	arguments := []any{crawlID, userID, roundCoordinate(input.Lat), roundCoordinate(input.Lon), now, now.Add(-rules.MaxLiveDuration)}
+	if isMoved, err := s.writePosition(ctx, movePositionSQL, arguments); err != nil || isMoved {
+		return err
 	}
-	if result.RowsAffected == 0 {
-		return s.explainRefusedPosition(ctx, userID, crawlID)
+	if isInserted, err := s.writePosition(ctx, insertPositionSQL, append(arguments, model.MemberStatuses)); err != nil || isInserted {
+		return err
 	}
-	return nil
+	return s.explainRefusedPosition(ctx, userID, crawlID)
+}
+
+// writePosition reports whether statement wrote a row.
+func (s *Service) writePosition(ctx context.Context, statement string, arguments []any) (bool, error) {
+	result, err := s.store.DB.ConnPool.ExecContext(ctx, statement, arguments...)
+	if err != nil {
+		return false, fmt.Errorf("store a position: %w", err)
+	}
+	rowCount, err := result.RowsAffected()
+	return rowCount > 0, err
 }
 
 // DeleteExpiredPositions removes the positions older than maxPositionAge.
@@ -61,45 +80,6 @@ func (s *Service) explainRefusedPosition(ctx context.Context, userID, crawlID uu
 		return err
 	}
 	return apperror.Conflict("sharing_off", "Turn on location sharing to show your friends where you are.")
-}
-
-// loadRevisionAndPositions returns the crawl's revision and the positions of userID's friends who
-// share theirs. The caller checks that userID is a member. It runs on every poll, so it skips
-// GORM's statement building and reflection.
-func (s *Service) loadRevisionAndPositions(ctx context.Context, userID, crawlID uuid.UUID, now time.Time) (int64, []openapi.Position, error) {
-	rows, err := s.store.DB.ConnPool.QueryContext(ctx, `
-		SELECT crawls.revision, positions.user_id, positions.lat, positions.lon, positions.recorded_at
-		FROM crawls
-		LEFT JOIN positions ON positions.crawl_id = crawls.id AND positions.recorded_at > $3
-			AND positions.user_id IN (SELECT friend_id FROM friend_pairs WHERE user_id = $2)
-			AND (SELECT share_location FROM users WHERE users.id = positions.user_id)
-		WHERE crawls.id = $1
-		ORDER BY positions.user_id`,
-		crawlID, userID, now.Add(-maxPositionAge))
-	if err != nil {
-		return 0, nil, fmt.Errorf("poll crawl %s: %w", crawlID, err)
-	}
-	defer rows.Close()
-
-	var revision int64
-	var positions []openapi.Position
-	isFound := false
-	for rows.Next() {
-		var friendID uuid.NullUUID
-		var lat, lon sql.NullFloat64
-		var recordedAt sql.NullTime
-		if err := rows.Scan(&revision, &friendID, &lat, &lon, &recordedAt); err != nil {
-			return 0, nil, err
-		}
-		isFound = true
-		if friendID.Valid {
-			positions = append(positions, openapi.Position{UserID: friendID.UUID, Lat: lat.Float64, Lon: lon.Float64, UnixTime: recordedAt.Time.Unix()})
-		}
-	}
-	if rows.Err() == nil && !isFound {
-		return 0, nil, rules.ErrCrawlNotFound
-	}
-	return revision, positions, rows.Err()
 }
 
 // filterPositions keeps the positions of members who are not the viewer's rivals, while the crawl is live.

@@ -9,6 +9,7 @@ import (
 	"github.com/google/uuid"
 	lru "github.com/hashicorp/golang-lru/v2"
 
+	"hopline/internal/batch"
 	"hopline/internal/crawlstore"
 	"hopline/internal/crawlview"
 	"hopline/internal/model"
@@ -28,6 +29,7 @@ type Service struct {
 	store     crawlstore.Store
 	views     crawlview.Builder
 	snapshots *lru.Cache[uuid.UUID, *snapshot]
+	polls     *batch.Loader[pollKey, pollData]
 }
 
 // snapshot is one revision of a crawl. Requests share it and never change it.
@@ -40,18 +42,23 @@ type snapshot struct {
 // NewService returns a service with an empty snapshot cache.
 func NewService(store crawlstore.Store, views crawlview.Builder) *Service {
 	snapshots, _ := lru.New[uuid.UUID, *snapshot](maxSnapshotCount) // New fails only for a size below 1.
-	return &Service{store: store, views: views, snapshots: snapshots}
+	service := &Service{store: store, views: views, snapshots: snapshots}
+	service.polls = batch.NewLoader(service.loadPollData)
+	return service
 }
 
 // Poll returns the positions that userID may see, and the crawl's state unless knownRevision is
-// still current. While the crawl is unchanged it costs one query.
+// still current. While the crawl is unchanged it shares one query with the concurrent polls.
 func (s *Service) Poll(ctx context.Context, userID, crawlID uuid.UUID, knownRevision *string) (openapi.LivePoll, error) {
 	now := s.store.Clock.Now()
-	storedRevision, positions, err := s.loadRevisionAndPositions(ctx, userID, crawlID, now)
+	data, isFound, err := s.polls.Load(ctx, pollKey{crawlID: crawlID, userID: userID})
 	if err != nil {
-		return openapi.LivePoll{}, err
+		return openapi.LivePoll{}, fmt.Errorf("poll crawl %s: %w", crawlID, err)
 	}
-	current, err := s.getSnapshot(ctx, crawlID, storedRevision, now)
+	if !isFound {
+		return openapi.LivePoll{}, rules.ErrCrawlNotFound
+	}
+	current, err := s.getSnapshot(ctx, crawlID, data.revision, now)
 	if err != nil {
 		return openapi.LivePoll{}, err
 	}
@@ -60,7 +67,7 @@ func (s *Service) Poll(ctx context.Context, userID, crawlID uuid.UUID, knownRevi
 		return openapi.LivePoll{}, err
 	}
 	view := newViewerState(current.crawl, viewer, now)
-	poll := openapi.LivePoll{Revision: view.getRevision(), Positions: view.filterPositions(positions)}
+	poll := openapi.LivePoll{Revision: view.getRevision(), Positions: view.filterPositions(data.friendPositions)}
 	if knownRevision == nil || *knownRevision != poll.Revision {
 		poll.State = view.buildState()
 		poll.State.Crawl = s.views.BuildCrawl(current.crawl, viewer)

@@ -4,8 +4,6 @@ package session
 
 import (
 	"context"
-	"database/sql"
-	"errors"
 	"fmt"
 	"time"
 
@@ -14,6 +12,7 @@ import (
 	"gorm.io/gorm"
 
 	"hopline/internal/apperror"
+	"hopline/internal/batch"
 	"hopline/internal/clock"
 	"hopline/internal/model"
 )
@@ -35,6 +34,15 @@ type Service struct {
 	DB     *gorm.DB
 	Clock  clock.Clock
 	Secret []byte
+
+	userIDs *batch.Loader[uuid.UUID, uuid.UUID]
+}
+
+// NewService returns a service that signs tokens with secret.
+func NewService(db *gorm.DB, serverClock clock.Clock, secret []byte) *Service {
+	service := &Service{DB: db, Clock: serverClock, Secret: secret}
+	service.userIDs = batch.NewLoader(service.loadUserIDs)
+	return service
 }
 
 // Create starts a session for userID and returns its token.
@@ -71,16 +79,34 @@ func (s *Service) Verify(ctx context.Context, token string) (Identity, error) {
 		return Identity{}, ErrInvalid
 	}
 
-	identity := Identity{SessionID: sessionID}
-	// This query runs on every request, so it skips GORM's statement building.
-	err = s.DB.ConnPool.QueryRowContext(ctx, "SELECT user_id FROM sessions WHERE id = $1", sessionID).Scan(&identity.UserID)
-	if errors.Is(err, sql.ErrNoRows) {
-		return Identity{}, ErrInvalid
-	}
+	userID, isFound, err := s.userIDs.Load(ctx, sessionID)
 	if err != nil {
 		return Identity{}, fmt.Errorf("load session: %w", err)
 	}
-	return identity, nil
+	if !isFound {
+		return Identity{}, ErrInvalid
+	}
+	return Identity{UserID: userID, SessionID: sessionID}, nil
+}
+
+// loadUserIDs returns the user of each session. It serves every request, so it skips GORM's statement building.
+func (s *Service) loadUserIDs(ctx context.Context, sessionIDs []uuid.UUID) (map[uuid.UUID]uuid.UUID, error) {
+	// The subselect hides the array's length from the planner, which would otherwise plan each batch anew.
+	rows, err := s.DB.ConnPool.QueryContext(ctx, "SELECT id, user_id FROM sessions JOIN unnest((SELECT $1::uuid[])) AS id USING (id)", sessionIDs)
+	if err != nil {
+		return nil, err
+	}
+	defer rows.Close()
+
+	userIDs := make(map[uuid.UUID]uuid.UUID, len(sessionIDs))
+	for rows.Next() {
+		var sessionID, userID uuid.UUID
+		if err := rows.Scan(&sessionID, &userID); err != nil {
+			return nil, err
+		}
+		userIDs[sessionID] = userID
+	}
+	return userIDs, rows.Err()
 }
 
 // Revoke ends one session.

@@ -44,7 +44,7 @@ func TestJobDeletesOnlyExpiredSessions(t *testing.T) {
 
 func TestTokenSignedWithAnotherSecretIsRefused(t *testing.T) {
 	server := servertest.New(t)
-	otherIssuer := session.Service{DB: server.DB, Clock: server.Clock, Secret: []byte("another-secret")}
+	otherIssuer := session.NewService(server.DB, server.Clock, []byte("another-secret"))
 	token, err := otherIssuer.Create(t.Context(), server.SignIn("mia").ID)
 	require.NoError(t, err)
 
