@@ -12,22 +12,28 @@ import (
 	"hopline/internal/points"
 )
 
-// The newest N check-ins all belong to the N authors whose own newest check-in is newest. The query therefore reads
-// one index entry for each author, and a whole page for only those N.
+// The query reads one index entry for each author: their newest check-in. N visible ones among these fill a page, so
+// nothing older than the Nth can be on it. OFFSET 0 sorts first, so that visibility is tested only until the Nth.
 const checkInQuery = `
-	WITH recent_authors AS (
-		SELECT author.id
+	WITH newest AS MATERIALIZED (
+		SELECT own.*
 		FROM ( @authors ) AS author (id), LATERAL (
-			SELECT occurred_at, id FROM check_ins
-			WHERE user_id = author.id AND (occurred_at, id) < (@before_time, @before_id) AND @check_in_visible
+			SELECT user_id, occurred_at, id FROM check_ins
+			WHERE user_id = author.id AND (occurred_at, id) < (@before_time, @before_id)
 			ORDER BY occurred_at DESC, id DESC LIMIT 1
-		) AS newest
-		ORDER BY newest.occurred_at DESC, newest.id DESC LIMIT @row_limit
+		) AS own
+	), cutoff (occurred_at) AS MATERIALIZED (
+		SELECT coalesce((
+			SELECT occurred_at FROM (SELECT * FROM newest ORDER BY occurred_at DESC OFFSET 0) AS sorted
+			WHERE (SELECT @check_in_visible FROM check_ins WHERE id = sorted.id)
+			ORDER BY occurred_at DESC OFFSET @row_limit - 1 LIMIT 1
+		), '-infinity')
 	), page AS (
 		SELECT recent.*
-		FROM recent_authors, LATERAL (
+		FROM cutoff JOIN newest ON newest.occurred_at >= cutoff.occurred_at, LATERAL (
 			SELECT occurred_at, id FROM check_ins
-			WHERE user_id = recent_authors.id AND (occurred_at, id) < (@before_time, @before_id) AND @check_in_visible
+			WHERE user_id = newest.user_id AND occurred_at >= cutoff.occurred_at
+			  AND (occurred_at, id) < (@before_time, @before_id) AND @check_in_visible
 			ORDER BY occurred_at DESC, id DESC LIMIT @row_limit
 		) AS recent
 		ORDER BY occurred_at DESC, id DESC LIMIT @row_limit

@@ -166,6 +166,22 @@ func TestRivalsCheckInAndPhotoStayHiddenUntilTheViewerReachesTheStop(t *testing.
 	assert.Len(t, listItems(racer, openapi.FeedItemKindPhotos), 1)
 }
 
+func TestHiddenCheckInsDoNotPushOlderOnesOffThePage(t *testing.T) {
+	server := servertest.New(t)
+	racer, rivals := server.SignIn("racer"), []servertest.User{server.SignIn("mia"), server.SignIn("jon")}
+	server.MakeFriends(racer, rivals[0], rivals[1])
+	crawl := server.StartRace(server.SignIn("organiser"), []servertest.User{racer}, rivals)
+	crawl.VisitStops(racer, 0)
+	crawl.VisitStops(rivals[0], 0, 1)
+	crawl.VisitStops(rivals[1], 1)
+
+	page := getFeed(racer, "?limit=1")
+
+	require.Len(t, page.Items, 1)
+	assert.Equal(t, crawl.Bars[0].ID, page.Items[0].Bar.ID)
+	assert.NotNil(t, page.NextCursor)
+}
+
 // playNights has each of friends play crawlCount crawls. Many of the items share one instant.
 func playNights(server *servertest.Server, friends []servertest.User, crawlCount int) {
 	for range crawlCount {
