@@ -3,13 +3,16 @@ import Search from 'lucide-react-native/icons/search';
 import { Fragment, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Divider } from 'react-native-paper';
-import { spacing } from '../styles';
+import { MaxFontScaleContext } from '../context/MaxFontScaleContext';
+import { maxFontScales, spacing } from '../styles';
 import RowGroup from './RowGroup';
 import Sheet from './Sheet';
 import Text from './Text';
 import TextField from './TextField';
 
 const MAX_FITTED_ROW_COUNT = 8;
+// In viewports. The default of 21 would keep every row of a full crawl mounted.
+const WINDOW_SIZE = 7;
 
 /**
  * A sheet that lists `items` with `renderRow(item)`. A short list gives a sheet that fits it. A long
@@ -35,7 +38,11 @@ export default function ListSheet({
     return (
       <Sheet visible scroll={false} {...sheetProps}>
         <VirtualisedRows {...{ items, getKey, renderRow, getSearchText, header, columnHeader }} />
-        {footer && <View style={styles.footer}>{footer}</View>}
+        {footer && (
+          <View style={styles.footer}>
+            <MaxFontScaleContext value={maxFontScales.pinned}>{footer}</MaxFontScaleContext>
+          </View>
+        )}
       </Sheet>
     );
   }
@@ -68,7 +75,7 @@ function VirtualisedRows({ items, getKey, renderRow, getSearchText, header, colu
         <TextField
           hideLabel
           label="Search by name"
-          placeholder="Search by name"
+          placeholder="Search"
           icon={Search}
           autoCorrect={false}
           value={searchText}
@@ -80,6 +87,7 @@ function VirtualisedRows({ items, getKey, renderRow, getSearchText, header, colu
         data={matches}
         keyExtractor={getKey}
         renderItem={({ item }) => renderRow(item)}
+        windowSize={WINDOW_SIZE}
         keyboardShouldPersistTaps="handled"
         showsVerticalScrollIndicator={false}
         ItemSeparatorComponent={RowDivider}

@@ -5,7 +5,7 @@ import { Keyboard, StyleSheet, useWindowDimensions, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useRegisterSheet } from '../context/OpenSheetsContext';
 import useAndroidBack from '../hooks/useAndroidBack';
-import { colors, radius, spacing } from '../styles';
+import { colors, maxFontScales, radius, spacing } from '../styles';
 import IconButton from './IconButton';
 import Text from './Text';
 
@@ -13,7 +13,7 @@ const TALL_SNAP_POINTS = ['94%'];
 
 /**
  * A modal bottom sheet that fits its scrollable content. `tall` fixes its height, for search
- * results. `scroll={false}` implies `tall`, for a child that is a BottomSheetFlatList.
+ * results. `scroll={false}` implies `tall`, for a BottomSheetFlatList, as in ListSheet.
  * Children render in a portal: they mount on open and see only the app-level contexts.
  */
 export default function Sheet({ visible, ...sheetProps }) {
@@ -43,18 +43,27 @@ function PresentedSheet({ title, subtitle, onClose, scroll = true, tall = !scrol
 
   const content = (
     <>
-      <View style={styles.header}>
-        <View style={styles.titles}>
-          <Text role="heading" variant="heading">
+      <View>
+        <View style={styles.titleRow}>
+          <Text
+            role="heading"
+            variant="heading"
+            maxFontSizeMultiplier={maxFontScales.pinned}
+            style={styles.title}
+          >
             {title}
           </Text>
-          {subtitle ? (
-            <Text variant="small" muted>
-              {subtitle}
-            </Text>
-          ) : null}
+          <IconButton icon={X} label="Close" onPress={() => onClose()} />
         </View>
-        <IconButton icon={X} label="Close" onPress={() => onClose()} />
+        {subtitle ? (
+          <Text
+            variant="small"
+            muted
+            maxFontSizeMultiplier={scroll ? maxFontScales.content : maxFontScales.pinned}
+          >
+            {subtitle}
+          </Text>
+        ) : null}
       </View>
       {children}
     </>
@@ -160,6 +169,6 @@ const styles = StyleSheet.create({
   },
   content: { gap: spacing.md, paddingHorizontal: spacing.gutter },
   fill: { flex: 1 },
-  header: { flexDirection: 'row', alignItems: 'flex-start', gap: spacing.md },
-  titles: { flex: 1, gap: spacing.xs, paddingTop: 9 },
+  titleRow: { flexDirection: 'row', alignItems: 'flex-start', gap: spacing.md },
+  title: { flex: 1, paddingTop: 9, paddingBottom: spacing.xs },
 });

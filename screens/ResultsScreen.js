@@ -1,12 +1,8 @@
-import Images from 'lucide-react-native/icons/images';
-import RotateCcw from 'lucide-react-native/icons/rotate-ccw';
 import Share2 from 'lucide-react-native/icons/share-2';
 import { useState } from 'react';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import Animated from 'react-native-reanimated';
 
-import Button from '../components/Button';
-import ButtonRow from '../components/ButtonRow';
 import Header from '../components/Header';
 import HomeSafeRow from '../components/homeSafe/HomeSafeRow';
 import IconButton from '../components/IconButton';
@@ -19,6 +15,7 @@ import PhotoStrip from '../components/results/PhotoStrip';
 import PointsCard from '../components/results/PointsCard';
 import ProvisionalNote from '../components/results/ProvisionalNote';
 import ResultDetails from '../components/results/ResultDetails';
+import ResultsFooter from '../components/results/ResultsFooter';
 import ResultsHero from '../components/results/ResultsHero';
 import ResultsSkeleton from '../components/results/ResultsSkeleton';
 import ShareSheet from '../components/results/ShareSheet';
@@ -26,23 +23,16 @@ import Screen from '../components/Screen';
 import StaleDataBanner from '../components/StaleDataBanner';
 import { useHeaderBackdrop } from '../hooks/useHeaderBackdrop';
 import { useAlbum } from '../hooks/usePhotos';
-import { useRematch, useResults } from '../hooks/useResults';
-import useToast from '../hooks/useToast';
+import { useResults } from '../hooks/useResults';
 import { spacing } from '../styles';
 import { listStandings } from '../utils/results';
-
-// In a narrower window the photo count would wrap the footer onto two rows.
-const MIN_PHOTO_COUNT_WINDOW_WIDTH = 370;
 
 export default function ResultsScreen({ navigation, route }) {
   const { crawlId } = route.params;
   const query = useResults(crawlId);
   const album = useAlbum(crawlId);
-  const rematch = useRematch(crawlId);
-  const { showError } = useToast();
   const [isSharing, setIsSharing] = useState(false);
   const { handleScroll, backdropStyle } = useHeaderBackdrop();
-  const showsPhotoCount = useWindowDimensions().width >= MIN_PHOTO_COUNT_WINDOW_WIDTH;
   const results = query.data;
 
   if (!results) {
@@ -55,29 +45,8 @@ export default function ResultsScreen({ navigation, route }) {
 
   const standings = listStandings(results);
   const openAlbum = (photoId) => navigation.navigate('Album', { crawlId, photoId });
-  const startRematch = () =>
-    rematch.mutate(undefined, {
-      onSuccess: (draft) => navigation.navigate('CrawlEditor', { crawlId: draft.id }),
-      onError: showError,
-    });
-
   const footer = (
-    <ButtonRow>
-      {results.crawl.state === 'finished' && (
-        <Button
-          variant="secondary"
-          icon={RotateCcw}
-          label="Rematch"
-          loading={rematch.isPending}
-          onPress={startRematch}
-        />
-      )}
-      <Button
-        icon={Images}
-        label={showsPhotoCount && album.totalCount > 0 ? `Album · ${album.totalCount}` : 'Album'}
-        onPress={() => openAlbum()}
-      />
-    </ButtonRow>
+    <ResultsFooter crawl={results.crawl} photoCount={album.totalCount} onOpenAlbum={openAlbum} />
   );
 
   return (

@@ -93,10 +93,9 @@ export default function AlbumGrid({ crawlId }) {
         visible={openSheet === 'add'}
         onClose={() => setOpenSheet(null)}
       />
-      <SyncSheet
-        visible={openSheet === 'sync' && uploads.length > 0}
-        onClose={() => setOpenSheet(null)}
-      />
+      {openSheet === 'sync' && uploads.length > 0 && (
+        <SyncSheet onClose={() => setOpenSheet(null)} />
+      )}
     </Screen>
   );
 }

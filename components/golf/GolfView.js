@@ -2,6 +2,7 @@ import { useState } from 'react';
 
 import { useCheckIn } from '../../hooks/useCheckIn';
 import { useGolfHole } from '../../hooks/useGolfHole';
+import { useLargeTextLayout } from '../../hooks/useLargeTextLayout';
 import Button from '../Button';
 import ButtonRow from '../ButtonRow';
 import CheckInButton from '../checkIn/CheckInButton';
@@ -11,10 +12,10 @@ import HomeSafeRow from '../homeSafe/HomeSafeRow';
 import ChallengeList from '../live/ChallengeList';
 import CheckInFooter from '../live/CheckInFooter';
 import ConnectionBanner from '../live/ConnectionBanner';
+import FinalActionButton from '../live/FinalActionButton';
 import LiveHeaderActions from '../live/LiveHeaderActions';
 import LocationOffer from '../live/LocationOffer';
 import NextStopRow from '../live/NextStopRow';
-import WrapUpButton from '../live/WrapUpButton';
 import DelayNotice from '../plan/DelayNotice';
 import Screen from '../Screen';
 import HoleCard from './HoleCard';
@@ -67,16 +68,22 @@ export default function GolfView({ live, onOpenSheet }) {
 }
 
 function GolfFooter({ live, hole, onOpenSheet }) {
+  const { isLargeText } = useLargeTextLayout();
   if (!hole.isSaved) {
     return (
       <ButtonRow>
-        <Button variant="secondary" label="Skip hole" onPress={hole.skip} />
+        <Button
+          variant="secondary"
+          label={isLargeText ? 'Skip' : 'Skip hole'}
+          aria-label="Skip hole"
+          onPress={hole.skip}
+        />
         <Button label="Save score" onPress={hole.save} />
       </ButtonRow>
     );
   }
   if (live.checkInStop) return <CheckInFooter live={live} />;
-  return <WrapUpButton live={live} onOpenSheet={onOpenSheet} />;
+  return <FinalActionButton live={live} onOpenSheet={onOpenSheet} />;
 }
 
 // The footer holds Save score, and a score needs no check-in.

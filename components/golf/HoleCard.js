@@ -32,7 +32,7 @@ export default function HoleCard({ hole, stops, showsCheckIn = true, children })
         />
         <View style={styles.titles}>
           <Text variant="overline" maxFontSizeMultiplier={1.4} muted align="center">
-            Hole {index + 1} of {stops.length} · Par {stop.par}
+            Hole {index + 1} of {stops.length} · Par&nbsp;{stop.par}
           </Text>
           <Text role="heading" variant="title" align="center" numberOfLines={2}>
             {stop.bar.name}

@@ -5,11 +5,11 @@ import ButtonRow from '../ButtonRow';
 import Sheet from '../Sheet';
 import HoleCard from './HoleCard';
 
-/** The organiser sets the scores of `playerId`. `fillsGaps` steps through the missing holes. */
-export default function ScoreSheet({ live, playerId, fillsGaps = false, onClose }) {
+/** The organiser sets the scores of `playerId`. `stepsThroughMissing` steps through the missing holes. */
+export default function ScoreSheet({ live, playerId, stepsThroughMissing = false, onClose }) {
   const { stops, golf, usersById, userId } = live;
   const row = golf.rows.find((candidate) => candidate.userId === playerId);
-  const missingStops = fillsGaps ? stops.filter((stop) => !findHoleScore(row, stop)) : [];
+  const missingStops = stepsThroughMissing ? stops.filter((stop) => !findHoleScore(row, stop)) : [];
   const hole = useGolfHole(live, playerId, missingStops[0]);
   if (!row) return null;
 

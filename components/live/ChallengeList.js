@@ -4,6 +4,7 @@ import Lock from 'lucide-react-native/icons/lock';
 import { StyleSheet, View } from 'react-native';
 
 import { POINTS } from '../../constants/points';
+import { useLargeTextLayout } from '../../hooks/useLargeTextLayout';
 import { useCompleteChallenge } from '../../hooks/useQueuedPlay';
 import { colors, sizes, spacing } from '../../styles';
 import RowGroup from '../RowGroup';
@@ -34,6 +35,7 @@ export default function ChallengeList({ live: { crawl, stops, nextStop } }) {
 
 function ChallengeRow({ stop, onComplete }) {
   const { challengeText, bar, hasCheckedIn, isChallengeDone, isChallengePending } = stop;
+  const { rowStyle, textStyle } = useLargeTextLayout();
   const OpenIcon = hasCheckedIn ? Circle : Lock;
   const caption = hasCheckedIn ? bar.name : `Check in at ${bar.name} to unlock`;
 
@@ -42,7 +44,7 @@ function ChallengeRow({ stop, onComplete }) {
       role="checkbox"
       aria-checked={isChallengeDone}
       disabled={isChallengeDone || !hasCheckedIn}
-      style={styles.row}
+      style={[styles.row, rowStyle]}
       onPress={onComplete}
     >
       {isChallengeDone ? (
@@ -50,7 +52,7 @@ function ChallengeRow({ stop, onComplete }) {
       ) : (
         <OpenIcon size={24} color={colors.textMuted} />
       )}
-      <View style={styles.text}>
+      <View style={[styles.text, textStyle]}>
         <Text variant="smallStrong" muted={isChallengeDone}>
           {challengeText}
         </Text>

@@ -12,7 +12,12 @@ export default function EndCrawlSheet({ live, onClose }) {
 
   if (playerId) {
     return (
-      <ScoreSheet fillsGaps live={live} playerId={playerId} onClose={() => setPlayerId(null)} />
+      <ScoreSheet
+        stepsThroughMissing
+        live={live}
+        playerId={playerId}
+        onClose={() => setPlayerId(null)}
+      />
     );
   }
   return (

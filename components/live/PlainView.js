@@ -3,19 +3,19 @@ import DelayNotice from '../plan/DelayNotice';
 import ChallengeList from './ChallengeList';
 import CheckInFooter from './CheckInFooter';
 import ConnectionBanner from './ConnectionBanner';
+import FinalActionButton from './FinalActionButton';
 import LocationOffer from './LocationOffer';
 import MapLayout from './MapLayout';
 import NextStopRow from './NextStopRow';
 import StopCard from './StopCard';
 import StopList from './StopList';
-import WrapUpButton from './WrapUpButton';
 
 export default function PlainView({ live, onOpenSheet }) {
   const { crawl, stops, groupStop, currentStop } = live;
   const footer = live.checkInStop ? (
     <CheckInFooter live={live} />
   ) : (
-    <WrapUpButton live={live} onOpenSheet={onOpenSheet} />
+    <FinalActionButton live={live} onOpenSheet={onOpenSheet} />
   );
 
   return (

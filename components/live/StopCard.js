@@ -8,7 +8,7 @@ import AvatarStack from '../AvatarStack';
 import Tag from '../Tag';
 import Text from '../Text';
 import CheckedInTag from './CheckedInTag';
-import SpotlightCard from './SpotlightCard';
+import PromptCard from './PromptCard';
 
 /** A visible stop that the user is at or is walking to, with who has checked in there. */
 export default function StopCard({ overline, stop, usersById, memberCount, children }) {
@@ -16,7 +16,7 @@ export default function StopCard({ overline, stop, usersById, memberCount, child
   const users = stop.checkedInUserIds.map((userId) => usersById[userId]).filter(Boolean);
 
   return (
-    <SpotlightCard overline={overline} title={bar.name} right={<CheckedInTag stop={stop} />}>
+    <PromptCard overline={overline} title={bar.name} right={<CheckedInTag stop={stop} />}>
       <View style={styles.row}>
         <Tag {...BAR_KINDS[bar.kind]} />
         {leg && !stop.isReached && <Tag icon={Footprints} label={formatWalk(leg)} />}
@@ -35,7 +35,7 @@ export default function StopCard({ overline, stop, usersById, memberCount, child
         </View>
       )}
       {children}
-    </SpotlightCard>
+    </PromptCard>
   );
 }
 

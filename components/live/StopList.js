@@ -1,12 +1,9 @@
 import { useNavigation } from '@react-navigation/native';
 
 import { colors } from '../../styles';
-import { formatVisit, isClosedAhead } from '../../utils/liveSchedule';
-import { getStopStatus } from '../../utils/liveView';
-import StopBadge from '../crawls/StopBadge';
-import ListRow from '../ListRow';
 import RowGroup from '../RowGroup';
 import SectionLabel from '../SectionLabel';
+import StopRow from './StopRow';
 
 /** The whole route: arrival times, or in a race the clues unlocked so far. */
 export default function StopList({ live: { crawl, stops, currentStop } }) {
@@ -18,18 +15,11 @@ export default function StopList({ live: { crawl, stops, currentStop } }) {
       <SectionLabel>{isRace ? 'Stops and clues' : 'The route'}</SectionLabel>
       <RowGroup>
         {stops.map((stop) => (
-          <ListRow
+          <StopRow
             key={stop.id}
-            left={
-              <StopBadge
-                number={stop.order}
-                isHidden={stop.isHidden}
-                status={getStopStatus(stop, currentStop)}
-              />
-            }
-            title={stop.bar?.name ?? `Stop ${stop.order}`}
-            subtitle={isRace ? describeClue(stop) : formatVisit(stop)}
-            subtitleColor={!isRace && isClosedAhead(stop) ? colors.warning : colors.textMuted}
+            stop={stop}
+            currentStop={currentStop}
+            {...(isRace && { subtitle: describeClue(stop), subtitleColor: colors.textMuted })}
             onPress={stop.bar && (() => navigation.navigate('BarDetail', { barId: stop.barId }))}
           />
         ))}

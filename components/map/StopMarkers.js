@@ -8,10 +8,10 @@ const MIN_SPACING = 22;
 
 /** Returns the stops whose numbers fit at `scale` without overlap. The current one always does. */
 function selectNumberedStops(stops, scale) {
-  const overlaps = (a, b) => Math.hypot(a.x - b.x, a.y - b.y) * scale < MIN_SPACING;
+  const isOverlapping = (a, b) => Math.hypot(a.x - b.x, a.y - b.y) * scale < MIN_SPACING;
   const numberedStops = stops.filter(({ status }) => status === 'current');
   for (const stop of stops) {
-    if (!numberedStops.some((other) => overlaps(stop, other))) numberedStops.push(stop);
+    if (!numberedStops.some((other) => isOverlapping(stop, other))) numberedStops.push(stop);
   }
   return numberedStops;
 }

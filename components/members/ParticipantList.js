@@ -9,13 +9,14 @@ import ParticipantSheet from './ParticipantSheet';
 const PREVIEW_COUNT = 6;
 const STATUS_ORDER = ['joined', 'withdrawn', 'invited', 'declined'];
 
-const getRank = ({ role, status }) => (role === 'organiser' ? -1 : STATUS_ORDER.indexOf(status));
+const getSortIndex = ({ role, status }) =>
+  role === 'organiser' ? -1 : STATUS_ORDER.indexOf(status);
 
 /** The first few participants, and the rest in a sheet. The organiser can manage each of them. */
 export default function ParticipantList({ crawl }) {
   const navigation = useNavigation();
   const [selection, setSelection] = useState(null);
-  const participants = [...crawl.participants].sort((a, b) => getRank(a) - getRank(b));
+  const participants = [...crawl.participants].sort((a, b) => getSortIndex(a) - getSortIndex(b));
   const canManage = crawl.myRole === 'organiser' && ['upcoming', 'live'].includes(crawl.state);
 
   function openProfile({ participant, closeListSheet }) {

@@ -34,7 +34,7 @@ function StatusBanner({ status, style }) {
         onAction={() => setIsSheetVisible(true)}
         style={style}
       />
-      <SyncSheet visible={isSheetVisible} onClose={() => setIsSheetVisible(false)} />
+      {isSheetVisible && <SyncSheet onClose={() => setIsSheetVisible(false)} />}
     </>
   );
 }

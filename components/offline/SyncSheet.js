@@ -11,39 +11,39 @@ import useToast from '../../hooks/useToast';
 import { colors, radius, sizes, spacing } from '../../styles';
 import { formatTime } from '../../utils/format';
 import Button from '../Button';
-import Card from '../Card';
+import ButtonRow from '../ButtonRow';
 import IconTile from '../IconTile';
-import Sheet from '../Sheet';
-import Text from '../Text';
+import ListRow from '../ListRow';
+import ListSheet from '../ListSheet';
 
 const KIND_ICONS = { checkIn: MapPin, golfScore: Flag, challenge: Star };
 
-export default function SyncSheet({ visible, onClose }) {
+export default function SyncSheet({ onClose }) {
   const { pendingItems, refusedItems, flush } = useOfflineQueue();
   const isOnline = useIsOnline();
   const isWaiting = pendingItems.some((item) => item.status === 'pending');
   return (
-    <Sheet
-      visible={visible}
+    <ListSheet
       title={pendingItems.length > 0 ? 'Not sent yet' : "What didn't count"}
       subtitle={isWaiting && 'Saved on this phone. Each one counts from the moment you tapped.'}
+      items={[...refusedItems, ...pendingItems]}
+      getKey={(item) => item.id}
+      renderRow={(item) => <ItemRow item={item} isOnline={isOnline} />}
+      footer={
+        isWaiting && (
+          <Button
+            label="Send now"
+            disabledReason={isOnline ? undefined : 'They will send as soon as you have a signal.'}
+            onPress={flush}
+          />
+        )
+      }
       onClose={onClose}
-    >
-      {[...refusedItems, ...pendingItems].map((item) => (
-        <ItemCard key={item.id} item={item} isOnline={isOnline} />
-      ))}
-      {isWaiting && (
-        <Button
-          label="Send now"
-          disabledReason={isOnline ? undefined : 'They will send as soon as you have a signal.'}
-          onPress={flush}
-        />
-      )}
-    </Sheet>
+    />
   );
 }
 
-function ItemCard({ item, isOnline }) {
+function ItemRow({ item, isOnline }) {
   const { retry, remove } = useOfflineQueue();
   const { files } = useServices();
   const { showError } = useToast();
@@ -52,30 +52,26 @@ function ItemCard({ item, isOnline }) {
   const pendingText = `${formatTime(item.payload.occurredAt)} · ${isOnline ? 'Sending' : 'Waiting'}`;
 
   return (
-    <Card style={styles.card}>
-      <View style={styles.row}>
-        {item.kind === 'photo' ? (
-          <Image source={files.getUri(item.payload.fileName)} style={styles.thumbnail} />
-        ) : (
-          <IconTile icon={KIND_ICONS[item.kind]} color={color} />
-        )}
-        <View style={styles.fill}>
-          <Text variant="bodyStrong" numberOfLines={2}>
-            {item.label}
-          </Text>
-          <Text variant="small" color={isPending ? colors.textMuted : color}>
-            {isPending ? pendingText : item.message}
-          </Text>
-        </View>
-      </View>
+    <View>
+      <ListRow
+        left={
+          item.kind === 'photo' ? (
+            <Image source={files.getUri(item.payload.fileName)} style={styles.thumbnail} />
+          ) : (
+            <IconTile icon={KIND_ICONS[item.kind]} color={color} />
+          )
+        }
+        title={item.label}
+        subtitle={isPending ? pendingText : item.message}
+        subtitleColor={isPending ? colors.textMuted : color}
+      />
       {!isPending && (
-        <View style={styles.row}>
+        <ButtonRow style={styles.actions}>
           <Button
             label={item.status === 'failed' ? 'Discard' : 'Dismiss'}
             variant="secondary"
             compact
             onPress={() => remove(item).catch(showError)}
-            style={styles.fill}
           />
           {item.status === 'failed' && (
             <Button
@@ -83,18 +79,15 @@ function ItemCard({ item, isOnline }) {
               icon={RotateCw}
               compact
               onPress={() => retry(item).catch(showError)}
-              style={styles.fill}
             />
           )}
-        </View>
+        </ButtonRow>
       )}
-    </Card>
+    </View>
   );
 }
 
 const styles = StyleSheet.create({
-  card: { gap: spacing.md },
-  row: { flexDirection: 'row', alignItems: 'center', gap: spacing.md },
   thumbnail: { width: sizes.touchTarget, height: sizes.touchTarget, borderRadius: radius.tile },
-  fill: { flex: 1 },
+  actions: { paddingBottom: spacing.lg },
 });

@@ -1,5 +1,6 @@
 import { StyleSheet, View } from 'react-native';
 
+import { useLargeTextLayout } from '../../hooks/useLargeTextLayout';
 import { useServerTime } from '../../hooks/useServerTime';
 import { colors, spacing } from '../../styles';
 import Card from '../Card';
@@ -21,6 +22,7 @@ function listUnits(remainingS) {
 /** Counts down to an upcoming crawl's `startAt`, then shows `dueMessage`. */
 export default function Countdown({ startAt, dueMessage }) {
   const remainingS = Math.ceil((new Date(startAt) - useServerTime(SECOND_MS)) / SECOND_MS);
+  const { isLargeText, rowStyle } = useLargeTextLayout();
 
   if (remainingS <= 0) {
     return (
@@ -40,13 +42,13 @@ export default function Countdown({ startAt, dueMessage }) {
       accessible
       role="timer"
       aria-label={`Starts in ${units.map(({ value, label }) => `${value} ${label}`).join(' ')}`}
-      style={styles.card}
+      style={[styles.card, rowStyle]}
     >
       <Text
         variant="overline"
         color={colors.textAccent}
-        maxFontSizeMultiplier={1.3}
-        style={styles.label}
+        align={isLargeText ? 'center' : 'left'}
+        style={isLargeText ? styles.stackedLabel : styles.label}
       >
         Starts in
       </Text>
@@ -65,8 +67,14 @@ export default function Countdown({ startAt, dueMessage }) {
 }
 
 const styles = StyleSheet.create({
-  card: { flexDirection: 'row', alignItems: 'center', paddingVertical: spacing.md },
+  card: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    justifyContent: 'space-around',
+    paddingVertical: spacing.md,
+  },
   label: { flex: 1 },
+  stackedLabel: { width: '100%' },
   unit: { minWidth: 56, paddingHorizontal: 6, alignItems: 'center' },
   value: { fontVariant: ['tabular-nums'] },
 });

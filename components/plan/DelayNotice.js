@@ -30,7 +30,7 @@ export default function DelayNotice({ live }) {
     <Card style={styles.card}>
       <View style={styles.overline}>
         <Clock size={16} color={colors.warning} />
-        <Text variant="overline" color={colors.warning}>
+        <Text variant="overline" color={colors.warning} style={styles.overlineText}>
           {isLate ? delay : 'Heads up'}
         </Text>
       </View>
@@ -104,5 +104,6 @@ const styles = StyleSheet.create({
     backgroundColor: applyOpacity(colors.warning, 0.06),
   },
   overline: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
+  overlineText: { flex: 1 },
   actions: { gap: spacing.sm, marginTop: spacing.xs, marginBottom: -spacing.sm },
 });

@@ -8,14 +8,12 @@ import { STOP_COUNT } from '../../constants/crawlLimits';
 import { useAddStop, useDropStop, useReplaceStopBar } from '../../hooks/useLivePlan';
 import useToast from '../../hooks/useToast';
 import { colors } from '../../styles';
-import { formatVisit, isClosedAhead, listBarIds } from '../../utils/liveSchedule';
-import { getStopStatus } from '../../utils/liveView';
+import { listBarIds } from '../../utils/liveSchedule';
 import BarPickerSheet from '../bars/BarPickerSheet';
 import Button from '../Button';
 import ConfirmSheet from '../ConfirmSheet';
-import StopBadge from '../crawls/StopBadge';
 import IconButton from '../IconButton';
-import ListRow from '../ListRow';
+import StopRow from '../live/StopRow';
 import Sheet from '../Sheet';
 import Text from '../Text';
 import SwapPicker from './SwapPicker';
@@ -34,9 +32,9 @@ export default function PlanSheet({ live: { crawl, stops, currentStop, canChoose
     return <DropSheet crawl={crawl} stop={edit.stop} onClose={closeEdit} />;
   }
   if (edit?.action === 'swap') {
-    const swapFor = (bar) =>
+    const swapBar = (bar) =>
       replaceStopBar.mutate({ stopId: edit.stop.id, barId: bar.id }, { onError: showError });
-    return <SwapPicker stop={edit.stop} stops={stops} onSelect={swapFor} onClose={closeEdit} />;
+    return <SwapPicker stop={edit.stop} stops={stops} onSelect={swapBar} onClose={closeEdit} />;
   }
   if (edit?.action === 'add') {
     const { bar, arrivalAt, minutes } = stops.at(-1);
@@ -61,19 +59,11 @@ export default function PlanSheet({ live: { crawl, stops, currentStop, canChoose
     >
       <View>
         {stops.map((stop) => (
-          <ListRow
+          <StopRow
             key={stop.id}
             divider
-            left={
-              <StopBadge
-                number={stop.order}
-                isHidden={stop.isHidden}
-                status={getStopStatus(stop, currentStop)}
-              />
-            }
-            title={stop.bar?.name ?? `Stop ${stop.order}`}
-            subtitle={stop.arrivalAt && formatVisit(stop)}
-            subtitleColor={isClosedAhead(stop) ? colors.warning : colors.textMuted}
+            stop={stop}
+            currentStop={currentStop}
             actions={
               !stop.isReached && (
                 <>

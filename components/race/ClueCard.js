@@ -7,7 +7,7 @@ import { useGuessStop } from '../../hooks/useRace';
 import { fonts, spacing } from '../../styles';
 import IconButton from '../IconButton';
 import CheckedInTag from '../live/CheckedInTag';
-import SpotlightCard from '../live/SpotlightCard';
+import PromptCard from '../live/PromptCard';
 import Text from '../Text';
 import TextField from '../TextField';
 
@@ -31,7 +31,7 @@ export default function ClueCard({ crawlId, stop }) {
   }
 
   return (
-    <SpotlightCard overline={`Clue for stop ${stop.order}`} right={<CheckedInTag stop={stop} />}>
+    <PromptCard overline={`Clue for stop ${stop.order}`} right={<CheckedInTag stop={stop} />}>
       <Text variant="heading" style={styles.clue}>
         {stop.clue}
       </Text>
@@ -58,7 +58,7 @@ export default function ClueCard({ crawlId, stop }) {
           />
         }
       />
-    </SpotlightCard>
+    </PromptCard>
   );
 }
 

@@ -7,7 +7,7 @@ import { POINTS } from '../../constants/points';
 import { colors, motion, spacing } from '../../styles';
 import { formatNames } from '../../utils/formatNames';
 import Button from '../Button';
-import SpotlightCard from '../live/SpotlightCard';
+import PromptCard from '../live/PromptCard';
 import StopCard from '../live/StopCard';
 import Tag from '../Tag';
 import Text from '../Text';
@@ -66,7 +66,7 @@ function FinishCard({ live: { crawl, myTeam, winnerTeam } }) {
   const navigation = useNavigation();
   const hasWon = myTeam === winnerTeam;
   return (
-    <SpotlightCard
+    <PromptCard
       overline="Finished"
       title={hasWon ? `${myTeam.name} win!` : 'You made it'}
       message={hasWon ? 'Your team got there first.' : `${winnerTeam.name} got there first.`}
@@ -79,14 +79,14 @@ function FinishCard({ live: { crawl, myTeam, winnerTeam } }) {
         style={styles.action}
         onPress={() => navigation.navigate('Results', { crawlId: crawl.id })}
       />
-    </SpotlightCard>
+    </PromptCard>
   );
 }
 
 function SpectatorCard({ live: { crawl, isOrganiser, winnerTeam } }) {
   if (isOrganiser) {
     return (
-      <SpotlightCard
+      <PromptCard
         overline="Race control"
         title={winnerTeam ? `${winnerTeam.name} win!` : crawl.title}
         message={
@@ -98,13 +98,13 @@ function SpectatorCard({ live: { crawl, isOrganiser, winnerTeam } }) {
     );
   }
   return crawl.myStatus === 'withdrawn' ? (
-    <SpotlightCard
+    <PromptCard
       overline="Watching"
       title="You're out of the race"
       message="The organiser withdrew you. You can still follow the teams and add photos."
     />
   ) : (
-    <SpotlightCard
+    <PromptCard
       overline="Almost in"
       title="Waiting for a team"
       message="The race has started. The organiser will put you on a team."

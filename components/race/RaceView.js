@@ -5,10 +5,10 @@ import HomeSafeRow from '../homeSafe/HomeSafeRow';
 import ChallengeList from '../live/ChallengeList';
 import CheckInFooter from '../live/CheckInFooter';
 import ConnectionBanner from '../live/ConnectionBanner';
+import FinalActionButton from '../live/FinalActionButton';
 import LocationOffer from '../live/LocationOffer';
 import MapLayout from '../live/MapLayout';
 import StopList from '../live/StopList';
-import WrapUpButton from '../live/WrapUpButton';
 import DelayNotice from '../plan/DelayNotice';
 import FreezeBanner from './FreezeBanner';
 import LateJoiners from './LateJoiners';
@@ -66,7 +66,7 @@ function RaceFooter({ live, onOpenSheet }) {
   }
   if (isRacing) return <SabotageButton live={live} />;
   return (
-    <WrapUpButton
+    <FinalActionButton
       live={live}
       variant={winnerTeam ? 'primary' : 'secondary'}
       onOpenSheet={onOpenSheet}

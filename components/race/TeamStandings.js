@@ -3,6 +3,7 @@ import Snowflake from 'lucide-react-native/icons/snowflake';
 import Trophy from 'lucide-react-native/icons/trophy';
 import { StyleSheet, View } from 'react-native';
 
+import { useLargeTextLayout } from '../../hooks/useLargeTextLayout';
 import { useIsInFuture, useServerTime } from '../../hooks/useServerTime';
 import { colors, radius, sizes, spacing } from '../../styles';
 import { formatTimer } from '../../utils/format';
@@ -34,6 +35,7 @@ export default function TeamStandings({ live: { teams, stops, myTeam, winnerTeam
 
 function TeamRow({ team, stopCount, isMine, isWinner, onPress }) {
   const isFrozen = useIsInFuture(team.frozenUntil);
+  const { isLargeText } = useLargeTextLayout();
   const progress = `${team.progress} of ${stopCount}`;
   const label = [
     team.name,
@@ -55,13 +57,16 @@ function TeamRow({ team, stopCount, isMine, isWinner, onPress }) {
   }
 
   return (
-    <Touchable aria-label={label.filter(Boolean).join(', ')} style={styles.row} onPress={onPress}>
+    <Touchable
+      aria-label={label.filter(Boolean).join(', ')}
+      style={[styles.row, isLargeText && styles.stackedRow]}
+      onPress={onPress}
+    >
       <Text
         variant="smallStrong"
         color={team.color}
-
-        numberOfLines={2}
-        style={styles.name}
+        numberOfLines={isLargeText ? 2 : 1}
+        style={isLargeText ? styles.stackedName : styles.name}
       >
         {team.name}
       </Text>
@@ -91,7 +96,9 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     gap: spacing.sm,
   },
+  stackedRow: { flexWrap: 'wrap', rowGap: 0, paddingVertical: spacing.sm },
   name: { width: '30%' },
+  stackedName: { width: '100%' },
   segments: { flex: 1, flexDirection: 'row', gap: spacing.xs },
   denseSegments: { gap: 2 },
   segment: { flex: 1, height: 8, borderRadius: radius.pill, backgroundColor: colors.border },

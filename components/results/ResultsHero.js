@@ -33,7 +33,12 @@ export default function ResultsHero({ results, standings }) {
       <Glow />
       {(hasWinner || crawl.mode === 'plain') && <Confetti height={insets.top + 230} />}
       <View style={styles.content}>
-        <Text variant="overline" color={colors.textAccent} align="center">
+        <Text
+          variant="overline"
+          color={colors.textAccent}
+          align="center"
+          maxFontSizeMultiplier={1.4}
+        >
           {crawl.title}
         </Text>
         <Headline text={headline} align="center" />
@@ -41,7 +46,7 @@ export default function ResultsHero({ results, standings }) {
           <Podium standings={standings} />
         ) : (
           <>
-            <View style={styles.crew}>
+            <View style={styles.players}>
               <AvatarStack users={players.map(({ user }) => user)} max={6} />
               <Text variant="small" muted>
                 {formatDate(crawl.startedAt)}
@@ -57,8 +62,9 @@ export default function ResultsHero({ results, standings }) {
 
 const styles = StyleSheet.create({
   content: { paddingHorizontal: spacing.gutter },
-  crew: {
+  players: {
     flexDirection: 'row',
+    flexWrap: 'wrap',
     alignItems: 'center',
     justifyContent: 'center',
     gap: spacing.sm,

@@ -34,7 +34,7 @@ export default function RouteSketch({ stops, height }) {
       y: (y - camera.y) * camera.scale + size.height / 2,
     };
   }
-  const line = {
+  const lineProps = {
     points: routePoints
       .map(projectToCanvas)
       .map(({ x, y }) => `${x},${y}`)
@@ -60,8 +60,8 @@ export default function RouteSketch({ stops, height }) {
       {width > 0 && (
         <>
           <Svg width={width} height={height}>
-            <Polyline {...line} strokeWidth={12} strokeOpacity={0.18} />
-            <Polyline {...line} strokeWidth={4} />
+            <Polyline {...lineProps} strokeWidth={12} strokeOpacity={0.18} />
+            <Polyline {...lineProps} strokeWidth={4} />
             {stopPoints.map(({ x, y }, index) => (
               <Line
                 key={index}

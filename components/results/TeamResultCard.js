@@ -1,5 +1,6 @@
 import { StyleSheet, View } from 'react-native';
 
+import { useLargeTextLayout } from '../../hooks/useLargeTextLayout';
 import { applyOpacity, colors, radius, spacing } from '../../styles';
 import { formatTimer } from '../../utils/format';
 import { formatNames } from '../../utils/formatNames';
@@ -11,6 +12,7 @@ import Rank from './Rank';
 /** A team's rank and its time to each stop, drawn against the slowest time of any team. */
 export default function TeamResultCard({ standing, standings, stops }) {
   const { name, rank, color, users, score, isWinner, stopTimes } = standing;
+  const { isLargeText, rowStyle } = useLargeTextLayout();
   const durations = standings.flatMap((team) => team.stopTimes.map((time) => time.durationS));
   const maxDurationS = Math.max(1, ...durations);
 
@@ -32,8 +34,13 @@ export default function TeamResultCard({ standing, standings, stops }) {
               backgroundColor: applyOpacity(color, 0.8),
             };
             return (
-              <View key={stopId} accessible style={styles.time}>
-                <Text variant="caption" muted numberOfLines={1} style={styles.stopName}>
+              <View key={stopId} accessible style={[styles.time, rowStyle]}>
+                <Text
+                  variant="caption"
+                  muted
+                  numberOfLines={1}
+                  style={isLargeText ? styles.stackedStopName : styles.stopName}
+                >
                   {bar?.name ?? `Stop ${order}`}
                 </Text>
                 <View style={styles.track}>
@@ -59,8 +66,9 @@ const styles = StyleSheet.create({
     borderTopWidth: 1,
     borderTopColor: colors.border,
   },
-  time: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
+  time: { flexDirection: 'row', alignItems: 'center', columnGap: spacing.sm },
   stopName: { width: '38%' },
+  stackedStopName: { width: '100%' },
   track: { flex: 1 },
   bar: { minWidth: 6, height: 6, borderRadius: radius.pill },
   duration: { minWidth: 46, fontVariant: ['tabular-nums'] },

@@ -50,7 +50,7 @@ module.exports = {
   async loading(openApp) {
     const album = await createAlbum({ photoCount: 0 });
     const phone = await openAlbum(openApp, album, {
-      beforeStart: (p) => p.stallRequests(/photos/),
+      beforeStart: (unstartedPhone) => unstartedPhone.stallRequests(/photos/),
     });
     await phone.capture('loading');
     await phone.failRequests(/photos/);

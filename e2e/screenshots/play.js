@@ -10,6 +10,7 @@ const {
 } = require('../support/play');
 
 const CONFETTI_DURATION_MS = 1600;
+const SHEET_ANIMATION_MS = 1000;
 const LONG_TITLE = 'The extremely long annual midwinter championship of Helsinki';
 const LONG_NAMES = ['Maximiliana Wolfeschlegelsteinhausen', '山田 さくら', 'عبد الرحمن'];
 const CHALLENGE = { challengeText: 'Group photo with the bartender' };
@@ -21,7 +22,11 @@ async function scrollTo(phone, text) {
 }
 
 async function captureSheet(phone, name, ...controls) {
-  for (const control of controls) await phone.tap(control);
+  for (const control of controls) {
+    await phone.tap(control);
+    // A sheet does not scroll until it has opened, and the next control may be below the fold.
+    await phone.page.waitForTimeout(SHEET_ANIMATION_MS);
+  }
   await phone.capture(name);
   await phone.tap('Close');
   await phone.page.getByRole('dialog').waitFor({ state: 'detached' });
@@ -98,6 +103,8 @@ module.exports = {
     const { crawl, organiser, alex, sam, mia } = await createRace();
     const phone = await openLiveCrawl(openApp, alex, offsetNorth(crawl.bars[1], -50));
     await phone.capture('race');
+    await scrollTo(phone, 'Bats');
+    await phone.capture('race-standings');
     await captureSheet(phone, 'sabotage', /^Sabotage/);
     await captureSheet(phone, 'how-to-play', 'Crawl menu', 'How to play');
 

@@ -5,7 +5,7 @@ import Card from '../Card';
 import Text from '../Text';
 
 /** The highlighted card that says what to do now. `right` is a node beside the overline. */
-export default function SpotlightCard({ overline, title, right, message, children }) {
+export default function PromptCard({ overline, title, right, message, children }) {
   return (
     <Card variant="highlight" style={styles.card}>
       <View style={styles.overlineRow}>
@@ -27,6 +27,6 @@ export default function SpotlightCard({ overline, title, right, message, childre
 
 const styles = StyleSheet.create({
   card: { gap: spacing.sm },
-  overlineRow: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
-  overline: { flex: 1 },
+  overlineRow: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', gap: spacing.sm },
+  overline: { flexGrow: 1, flexShrink: 1 },
 });

@@ -5,7 +5,7 @@ import Flag from 'lucide-react-native/icons/flag';
 import Button from '../Button';
 
 /** The main action when the user has no stop left: End crawl for the organiser, else the Album. */
-export default function WrapUpButton({ live, onOpenSheet, ...buttonProps }) {
+export default function FinalActionButton({ live, onOpenSheet, ...buttonProps }) {
   const navigation = useNavigation();
   return live.isOrganiser ? (
     <Button label="End crawl" icon={Flag} onPress={() => onOpenSheet('end')} {...buttonProps} />
