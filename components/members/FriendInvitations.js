@@ -13,8 +13,6 @@ import SectionLabel from '../SectionLabel';
 import SkeletonRows from '../SkeletonRows';
 import StatusTag from './StatusTag';
 
-const PREVIEW_COUNT = 8;
-
 /** The user's friends, each with an Invite button or their answer. */
 export default function FriendInvitations({ crawl, onAddFriends }) {
   const friendsQuery = useFriends();
@@ -27,7 +25,7 @@ export default function FriendInvitations({ crawl, onAddFriends }) {
             <ListPreview
               title="Your friends"
               items={friends}
-              previewCount={PREVIEW_COUNT}
+
               getKey={(friend) => friend.id}
               getSearchText={formatSearchText}
               renderRow={(friend) => <FriendRow crawl={crawl} friend={friend} />}
