@@ -1,8 +1,8 @@
+import { BottomSheetScrollView } from '@gorhom/bottom-sheet';
 import { useIsFocused, useNavigation } from '@react-navigation/native';
 import MapPinOff from 'lucide-react-native/icons/map-pin-off';
 import Search from 'lucide-react-native/icons/search';
-import { useState } from 'react';
-import { View } from 'react-native';
+import { useMemo, useState } from 'react';
 
 import { useNearbyBars } from '../../hooks/useBars';
 import { usePosition } from '../../hooks/usePosition';
@@ -11,16 +11,14 @@ import useToast from '../../hooks/useToast';
 import { sortByDistance } from '../../utils/barFilters';
 import { formatTime } from '../../utils/format';
 import EmptyState from '../EmptyState';
-import QueryView from '../QueryView';
 import SectionLabel from '../SectionLabel';
 import Sheet from '../Sheet';
-import SkeletonRows from '../SkeletonRows';
 import AddBarRow from './AddBarRow';
 import BarRow from './BarRow';
 import PlaceSearch from './PlaceSearch';
+import ResultList from './ResultList';
 
 const RADIUS_M = 2000;
-const MAX_ROW_COUNT = 30;
 
 /**
  * Picks one bar, by search or from those near `center` (default: the area that Discover shows).
@@ -66,7 +64,7 @@ function OpenPicker({
 
   const addBarRow = area && <AddBarRow onPress={openAddBar} />;
   return (
-    <Sheet visible={isFocused} tall title={title} onClose={onClose}>
+    <Sheet visible={isFocused} scroll={false} title={title} onClose={onClose}>
       <PlaceSearch
         center={area}
         footer={addBarRow}
@@ -81,11 +79,13 @@ function OpenPicker({
             onSelect={selectBar}
           />
         ) : (
-          <EmptyState
-            icon={Search}
-            title="Where are you going?"
-            message="Search for a bar, or for a town to see the bars there."
-          />
+          <BottomSheetScrollView keyboardShouldPersistTaps="handled">
+            <EmptyState
+              icon={Search}
+              title="Where are you going?"
+              message="Search for a bar, or for a town to see the bars there."
+            />
+          </BottomSheetScrollView>
         )}
       </PlaceSearch>
     </Sheet>
@@ -96,35 +96,29 @@ function NearbyBars({ area, openAt, excludeBarIds, footer, onSelect }) {
   const query = useNearbyBars({ center: area, radiusM: RADIUS_M, openAt });
   const heading = area.name ? `Near ${area.name}` : 'Nearby';
 
-  function renderBars({ items }) {
-    const bars = items.filter((bar) => !excludeBarIds.includes(bar.id));
-    return (
-      <View>
-        {sortByDistance(bars, area)
-          .slice(0, MAX_ROW_COUNT)
-          .map((bar) => (
-            <BarRow key={bar.id} bar={bar} now={openAt && Date.parse(openAt)} onPress={onSelect} />
-          ))}
-        {bars.length === 0 && (
-          <EmptyState
-            icon={MapPinOff}
-            title="No more bars around here"
-            message="Search for a bar or another area."
-          />
-        )}
-        {footer}
-      </View>
-    );
-  }
+  const items = query.data?.items;
+  const bars = useMemo(() => sortByDistance(items ?? [], area), [items, area]);
 
   return (
-    <>
-      <SectionLabel>
-        {openAt ? `${heading} · not closed at ${formatTime(openAt, area.timeZone)}` : heading}
-      </SectionLabel>
-      <QueryView query={query} skeleton={<SkeletonRows card={false} count={6} />}>
-        {renderBars}
-      </QueryView>
-    </>
+    <ResultList
+      query={query}
+      items={bars.filter((bar) => !excludeBarIds.includes(bar.id))}
+      renderItem={({ item }) => (
+        <BarRow bar={item} now={openAt && Date.parse(openAt)} onPress={onSelect} />
+      )}
+      header={
+        <SectionLabel>
+          {openAt ? `${heading} · not closed at ${formatTime(openAt, area.timeZone)}` : heading}
+        </SectionLabel>
+      }
+      empty={
+        <EmptyState
+          icon={MapPinOff}
+          title="No more bars around here"
+          message="Search for a bar or another area."
+        />
+      }
+      footer={footer}
+    />
   );
 }

@@ -1,4 +1,5 @@
 import { screen, waitFor } from '@testing-library/react-native';
+import { FlatList } from 'react-native';
 
 import { mockApi } from '../../test/api';
 import { buildBar, buildBarList, KALLIO, POSITION, typeSearch } from '../../test/bars';
@@ -9,9 +10,9 @@ import BarPickerSheet from './BarPickerSheet';
 const KAISLA = buildBar('Kaisla', 100);
 const VENN = buildBar('Venn', 200);
 
-async function renderPicker(props) {
+async function renderPicker(props, bars = [KAISLA, VENN]) {
   const api = mockApi({
-    'GET /bars': buildBarList([KAISLA, VENN]),
+    'GET /bars': buildBarList(bars),
     'GET /places': { items: [KALLIO, { ...KALLIO, ...KAISLA, kind: 'bar', bar: KAISLA }] },
   });
   const handlers = { onSelect: jest.fn(), onClose: jest.fn() };
@@ -26,6 +27,13 @@ test('a bar near the device is picked and closes the sheet', async () => {
   expect(getLastQuery()).toMatchObject(POSITION);
   expect(onSelect).toHaveBeenCalledWith(VENN);
   expect(onClose).toHaveBeenCalledTimes(1);
+});
+
+test('every nearby bar is in the list, and only the nearest are rendered', async () => {
+  const farBars = Array.from({ length: 99 }, (_, index) => buildBar(`Bar ${index}`, 300 + index));
+  await renderPicker({}, [...farBars, VENN]);
+  expect(screen.UNSAFE_getByType(FlatList).props.data).toHaveLength(100);
+  expect(screen.queryByText('Bar 98')).toBeNull();
 });
 
 test('center and openAt scope the nearby bars', async () => {

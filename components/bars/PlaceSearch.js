@@ -5,7 +5,7 @@ import SearchX from 'lucide-react-native/icons/search-x';
 import TrainFront from 'lucide-react-native/icons/train-front';
 import X from 'lucide-react-native/icons/x';
 import { useEffect, useRef, useState } from 'react';
-import { Keyboard, View } from 'react-native';
+import { Keyboard } from 'react-native';
 
 import { getBarKind } from '../../constants/barKinds';
 import { usePlaceSearch } from '../../hooks/usePlaces';
@@ -15,10 +15,9 @@ import EmptyState from '../EmptyState';
 import IconButton from '../IconButton';
 import IconTile from '../IconTile';
 import ListRow from '../ListRow';
-import QueryView from '../QueryView';
-import SkeletonRows from '../SkeletonRows';
 import TextField from '../TextField';
 import BarRow from './BarRow';
+import ResultList from './ResultList';
 
 const MAX_QUERY_LENGTH = 100;
 // A bar further away than this shows its town instead of its status and distance.
@@ -28,6 +27,7 @@ const PLACE_ICONS = { town: Building2, neighbourhood: MapPinned, station: TrainF
 /**
  * One search box for towns, neighbourhoods, stations and bars, ranked by nearness to `center`.
  * `onSelect` receives an API Place. `children` show while the box is empty, and `footer` after results.
+ * Use it in a Sheet with `scroll={false}`.
  */
 export default function PlaceSearch({ center, autoFocus, onSelect, footer, children }) {
   const [text, setText] = useState('');
@@ -70,23 +70,19 @@ export default function PlaceSearch({ center, autoFocus, onSelect, footer, child
       {text.trim() === '' ? (
         children
       ) : (
-        <QueryView query={query} skeleton={<SkeletonRows card={false} />}>
-          {(places) => (
-            <View>
-              {places.map((place) => (
-                <PlaceRow key={place.id} place={place} onPress={() => selectPlace(place)} />
-              ))}
-              {places.length === 0 && (
-                <EmptyState
-                  icon={SearchX}
-                  title="Nothing by that name"
-                  message="Keep typing, or try the name of the town."
-                />
-              )}
-              {footer}
-            </View>
-          )}
-        </QueryView>
+        <ResultList
+          query={query}
+          items={query.data}
+          renderItem={({ item }) => <PlaceRow place={item} onPress={() => selectPlace(item)} />}
+          empty={
+            <EmptyState
+              icon={SearchX}
+              title="Nothing by that name"
+              message="Keep typing, or try the name of the town."
+            />
+          }
+          footer={footer}
+        />
       )}
     </>
   );

@@ -1,3 +1,4 @@
+import { BottomSheetScrollView } from '@gorhom/bottom-sheet';
 import Globe from 'lucide-react-native/icons/globe';
 
 import EmptyState from '../EmptyState';
@@ -19,15 +20,17 @@ export default function PlaceSearchSheet({
   }
 
   return (
-    <Sheet visible={visible} tall title={title} onClose={onClose}>
+    <Sheet visible={visible} scroll={false} title={title} onClose={onClose}>
       <PlaceSearch autoFocus onSelect={selectPlace} {...searchProps}>
-        {children || (
-          <EmptyState
-            icon={Globe}
-            title="Anywhere in the world"
-            message="Find a town, a neighbourhood, a station or a bar by its name."
-          />
-        )}
+        <BottomSheetScrollView keyboardShouldPersistTaps="handled">
+          {children || (
+            <EmptyState
+              icon={Globe}
+              title="Anywhere in the world"
+              message="Find a town, a neighbourhood, a station or a bar by its name."
+            />
+          )}
+        </BottomSheetScrollView>
       </PlaceSearch>
     </Sheet>
   );
