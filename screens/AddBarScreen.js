@@ -1,9 +1,9 @@
-import { useState } from 'react';
+import { useRef, useState } from 'react';
 import { StyleSheet } from 'react-native';
 
 import { getErrorCode, getErrorMessage } from '../api/client';
 import Banner from '../components/Banner';
-import ChoiceChips from '../components/bars/ChoiceChips';
+import KindPicker from '../components/bars/KindPicker';
 import PinPicker from '../components/bars/PinPicker';
 import Button from '../components/Button';
 import DiscardSheet from '../components/DiscardSheet';
@@ -11,7 +11,6 @@ import Header from '../components/Header';
 import Screen from '../components/Screen';
 import Text from '../components/Text';
 import TextField from '../components/TextField';
-import { BAR_KINDS } from '../constants/barKinds';
 import { useAddBar } from '../hooks/useBars';
 import { useDiscardPrompt } from '../hooks/useDiscardPrompt';
 import useToast from '../hooks/useToast';
@@ -25,6 +24,8 @@ export default function AddBarScreen({ navigation, route }) {
   const [name, setName] = useState('');
   const [kind, setKind] = useState('bar');
   const [point, setPoint] = useState({ lat, lon });
+  const [isNameMissing, setIsNameMissing] = useState(false);
+  const nameRef = useRef(null);
   const addition = useAddBar();
   const hasName = name.trim() !== '';
   const discardPrompt = useDiscardPrompt(hasName);
@@ -32,13 +33,20 @@ export default function AddBarScreen({ navigation, route }) {
 
   const errorMessage = addition.error && getErrorMessage(addition.error);
   const isNameError = NAME_ERROR_CODES.includes(getErrorCode(addition.error));
+  const nameRefusal = isNameError ? errorMessage : undefined;
 
   function changeName(nextName) {
     if (addition.isError) addition.reset();
+    setIsNameMissing(false);
     setName(nextName);
   }
 
   function saveBar() {
+    if (!hasName) {
+      setIsNameMissing(true);
+      nameRef.current.focus();
+      return;
+    }
     addition.mutate(
       { name: name.trim(), kind, ...point },
       {
@@ -58,33 +66,23 @@ export default function AddBarScreen({ navigation, route }) {
       footer={
         <>
           {errorMessage && !isNameError && <Banner tone="danger" message={errorMessage} />}
-          <Button
-            label="Add bar"
-            disabledReason={hasName ? undefined : "Enter the bar's name first."}
-            loading={addition.isPending}
-            onPress={saveBar}
-          />
+          <Button label="Add bar" loading={addition.isPending} onPress={saveBar} />
         </>
       }
     >
       <TextField
+        ref={nameRef}
         label="Name"
         placeholder="As on its sign"
         value={name}
         onChangeText={changeName}
-        error={isNameError ? errorMessage : undefined}
+        error={isNameMissing ? "Enter the bar's name." : nameRefusal}
         maxLength={MAX_NAME_LENGTH}
         autoCapitalize="words"
         autoCorrect={false}
         returnKeyType="done"
       />
-      <Text variant="smallStrong" muted>
-        Kind
-      </Text>
-      <ChoiceChips label="Kind" options={BAR_KINDS} value={kind} onChange={setKind} />
-      <Text variant="smallStrong" muted>
-        Move the map to pin its door
-      </Text>
+      <KindPicker value={kind} onChange={setKind} />
       <PinPicker initialPoint={{ lat, lon }} onChange={setPoint} style={styles.map} />
       <Text variant="small" muted>
         You and your crawls can use it right away. Everyone sees it once two other people have
@@ -101,5 +99,5 @@ export default function AddBarScreen({ navigation, route }) {
 }
 
 const styles = StyleSheet.create({
-  map: { flexGrow: 1, minHeight: 200 },
+  map: { flexGrow: 1, minHeight: 224 },
 });

@@ -9,7 +9,6 @@ import AddBarScreen from './AddBarScreen';
 async function renderWithName(reply = buildBar('Cellar', 0, { id: 'u-1' }), params) {
   const api = mockApi({ 'GET /bars': buildBarList([]), 'POST /bars': reply });
   const rendered = await renderScreen(AddBarScreen, { params: { ...POSITION, ...params } });
-  expect(screen.getByRole('button', { name: 'Add bar' })).toBeDisabled();
   fireEvent.changeText(screen.getByLabelText('Name'), ' Cellar ');
   return { ...rendered, api };
 }
@@ -28,6 +27,14 @@ test('saves the name, the kind and the moved pin, and opens the bar', async () =
     lat: 60.171,
     lon: 24.946,
   });
+});
+
+test('saving without a name asks for one and sends nothing', async () => {
+  const { api } = await renderWithName();
+  fireEvent.changeText(screen.getByLabelText('Name'), ' ');
+  await pressControl('Add bar');
+  expect(screen.getByText("Enter the bar's name.")).toBeOnTheScreen();
+  expect(api.getRequests('POST /bars')).toHaveLength(0);
 });
 
 test('with returnsOnSave, saving goes back', async () => {
