@@ -3,6 +3,7 @@ import { act, fireEvent, screen } from '@testing-library/react-native';
 import { mockApi, networkError } from '../test/api';
 import { listStopNames, renderEditor } from '../test/editor';
 import { BARS, pressControl, replyWithRoute } from '../test/planning';
+import { LARGE_TEXT_WINDOW, setWindow, SMALL_WINDOW } from '../test/window';
 
 jest.mock('expo-localization', () => ({
   getLocales: () => [{ languageTag: 'en-GB', measurementSystem: 'metric' }],
@@ -101,6 +102,20 @@ it('shortens the walk and says by how much', async () => {
   expect(listStopNames()).toEqual(['Kaisla', 'Teerenpeli', 'Ateljée']);
 });
 
+it.each([
+  ['a small screen', SMALL_WINDOW],
+  ['large text', LARGE_TEXT_WINDOW],
+])('collapses the map for %s, and opens it from the totals', async (_, dimensions) => {
+  setWindow(dimensions);
+  await renderEditor();
+  const totals = await screen.findByText(/^400 m · /);
+  expect(screen.queryByTestId('map-canvas')).toBeNull();
+
+  fireEvent.press(totals);
+
+  expect(screen.getByTestId('map-canvas')).toBeOnTheScreen();
+});
+
 it('says when the walk is already the shortest', async () => {
   await renderEditor();
 
@@ -121,7 +136,7 @@ it('warns when the plan is longer than the 12 hours of a live crawl', async () =
   const bars = Array.from({ length: 17 }, (_, index) => ({ ...BARS[0], id: `w-${index}` }));
   await renderEditor({ bars });
 
-  expect(await screen.findByText(/^A crawl ends by itself after 12 hours/)).toBeOnTheScreen();
+  expect(await screen.findByText(/^Over the 12-hour limit/)).toBeOnTheScreen();
 });
 
 it('retries a route that could not be loaded', async () => {

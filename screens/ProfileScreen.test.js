@@ -1,8 +1,8 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
-import { Dimensions } from 'react-native';
 import { mockApi } from '../test/api';
 import { renderScreen, TEST_USER } from '../test/render';
 import { buildFriendship, MIA } from '../test/social';
+import { setWindow, SMALL_WINDOW } from '../test/window';
 import ProfileScreen from './ProfileScreen';
 
 const KAISLA = { id: 'n-1', name: 'Kaisla', kind: 'pub', lat: 60.17, lon: 24.94 };
@@ -40,16 +40,13 @@ test('shows the totals', async () => {
 });
 
 test('a short window opens the map from the header, with no preview', async () => {
-  const defaultWindow = Dimensions.get('window');
   const { getRoute } = await renderProfile();
   expect(screen.getByTestId('map-canvas')).toBeOnTheScreen();
 
-  act(() => Dimensions.set({ window: { ...defaultWindow, height: 568 } }));
-  const preview = screen.queryByTestId('map-canvas');
+  setWindow(SMALL_WINDOW);
+  expect(screen.queryByTestId('map-canvas')).toBeNull();
   fireEvent.press(screen.getByRole('button', { name: 'Your map' }));
-  act(() => Dimensions.set({ window: defaultWindow }));
 
-  expect(preview).toBeNull();
   expect(getRoute().name).toBe('VisitedBars');
 });
 

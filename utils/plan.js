@@ -1,5 +1,5 @@
 import { STOP_COUNT, STOP_MINUTES, STOP_PAR, TEAM_COUNT } from '../constants/crawlLimits';
-import { formatWeekday } from './format';
+import { formatDistance, formatDuration, formatWeekday } from './format';
 
 /**
  * The editable part of a crawl. A stop's `key` is its bar's id, or its own id while it is hidden.
@@ -172,4 +172,14 @@ export function changeMode(plan, mode) {
 /** Returns the seconds from the first arrival to leaving the last stop. */
 export function getTotalDurationS(stops, walkDurationS = 0) {
   return stops.reduce((total, stop) => total + stop.minutes * 60, walkDurationS);
+}
+
+/** The `distance` and total `duration` of `route` as text, or null while there is no walk. */
+export function formatRouteTotals(stops, route) {
+  if (!route || stops.length < 2) return null;
+  const prefix = route.isEstimate ? '~' : '';
+  return {
+    distance: prefix + formatDistance(route.distanceM),
+    duration: prefix + formatDuration(getTotalDurationS(stops, route.durationS)),
+  };
 }

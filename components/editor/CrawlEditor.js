@@ -23,7 +23,6 @@ import TeamAssignmentSheet from '../members/TeamAssignmentSheet';
 import EditorFooter from './EditorFooter';
 import EditorHeader from './EditorHeader';
 import EditorLayout from './EditorLayout';
-import EditorMap from './EditorMap';
 import PlanOptions from './PlanOptions';
 import PlanStops from './PlanStops';
 import PlanWarnings from './PlanWarnings';
@@ -88,18 +87,10 @@ export default function CrawlEditor({ crawlQuery, firstBar }) {
   return (
     <EditorLayout
       scrollRef={scrollRef}
-      renderMap={(isPinned) =>
-        plan.stops.length > 0 &&
-        !isRouteHidden && (
-          <EditorMap
-            stops={plan.stops}
-            route={route}
-            isPinned={isPinned}
-            isShortening={actions.isShortening}
-            onShorten={actions.shortenRoute}
-          />
-        )
-      }
+      stops={isRouteHidden ? [] : plan.stops}
+      route={route}
+      isShortening={actions.isShortening}
+      onShorten={actions.shortenRoute}
       header={
         <EditorHeader
           title={plan.title}

@@ -6,6 +6,7 @@ import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { TITLE_MAX_LENGTH } from '../../constants/crawlLimits';
+import { useIsNarrowScreen } from '../../hooks/useIsNarrowScreen';
 import { colors, maxFontScales, sizes, spacing } from '../../styles';
 import BackButton from '../BackButton';
 import IconButton from '../IconButton';
@@ -18,6 +19,7 @@ const ONE_LINE_TITLE_LENGTH = 17;
 /** The header, whose title is edited in place. `onOpenMenu` is absent until the first save. */
 export default function EditorHeader({ title, onChangeTitle, isInviting, onInvite, onOpenMenu }) {
   const [isRenaming, setIsRenaming] = useState(false);
+  const isTitleSmall = useIsNarrowScreen() || title.length > ONE_LINE_TITLE_LENGTH;
   const isBlank = !title.trim();
 
   if (isRenaming) {
@@ -58,9 +60,8 @@ export default function EditorHeader({ title, onChangeTitle, isInviting, onInvit
         style={styles.title}
       >
         <Text
-          variant={title.length > ONE_LINE_TITLE_LENGTH ? 'smallStrong' : 'subheading'}
+          variant={isTitleSmall ? 'smallStrong' : 'subheading'}
           color={isBlank ? colors.danger : colors.text}
-
           numberOfLines={2}
           maxFontSizeMultiplier={maxFontScales.pinned}
           style={styles.titleText}

@@ -1,47 +1,38 @@
 import Clock from 'lucide-react-native/icons/clock';
 import Footprints from 'lucide-react-native/icons/footprints';
-import WandSparkles from 'lucide-react-native/icons/wand-sparkles';
 import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { colors, spacing } from '../../styles';
-import { formatDistance, formatDuration } from '../../utils/format';
-import { getTotalDurationS } from '../../utils/plan';
+import { formatRouteTotals } from '../../utils/plan';
 import Chip from '../Chip';
 import RouteMap from '../map/RouteMap';
 
 const MIN_OVERLAY_WIDTH = 108;
-const MIN_STOPS_TO_SHORTEN = 3;
 
-/** The route, to the right of a column with its totals and Shorten. */
-export default function EditorMap({ stops, route, isPinned, isShortening, onShorten }) {
+/** The route, to the right of a column with its totals and the node `action`. */
+export default function EditorMap({ stops, route, isPinned, action }) {
   const [overlayWidth, setOverlayWidth] = useState(MIN_OVERLAY_WIDTH);
-  const hasWalk = stops.length > 1;
-  const prefix = route?.isEstimate ? '~' : '';
+  const totals = formatRouteTotals(stops, route);
   return (
     <View>
       <RouteMap
         stops={stops}
         route={route}
-        padding={hasWalk ? { left: overlayWidth + 2 * spacing.gutter } : undefined}
+        padding={stops.length > 1 ? { left: overlayWidth + 2 * spacing.gutter } : undefined}
         interactive={isPinned}
         style={[styles.map, isPinned && styles.pinnedMap]}
       />
-      {route && hasWalk && (
+      {totals && (
         <View
           style={styles.overlay}
           onLayout={({ nativeEvent }) => setOverlayWidth(nativeEvent.layout.width)}
         >
           <View testID="route-totals" style={styles.totals}>
-            <Chip icon={Footprints} label={prefix + formatDistance(route.distanceM)} />
-            <Chip
-              icon={Clock}
-              label={prefix + formatDuration(getTotalDurationS(stops, route.durationS))}
-            />
+            <Chip icon={Footprints} label={totals.distance} />
+            <Chip icon={Clock} label={totals.duration} />
           </View>
-          {stops.length >= MIN_STOPS_TO_SHORTEN && (
-            <Chip icon={WandSparkles} label="Shorten" disabled={isShortening} onPress={onShorten} />
-          )}
+          {action}
         </View>
       )}
     </View>

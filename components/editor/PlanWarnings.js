@@ -21,7 +21,7 @@ export default function PlanWarnings({ plan, route, routeError, onRetryRoute }) 
       {getTotalDurationS(plan.stops, route?.durationS) > MAX_LIVE_HOURS * 3600 && (
         <Banner
           tone="warning"
-          message={`A crawl ends by itself after ${MAX_LIVE_HOURS} hours. Plan fewer or shorter stops.`}
+          message={`Over the ${MAX_LIVE_HOURS}-hour limit. Plan fewer or shorter stops.`}
         />
       )}
       {hasReorderedClues(plan) && (

@@ -120,6 +120,10 @@ module.exports = {
     await phone.navigate('CrawlEditor', { crawlId: crawl.id });
     await phone.waitForText('Shorten');
     await phone.capture('editor-18-stops');
+    if (await phone.getControl(/Show map$/).isVisible()) {
+      await phone.tap(/Show map$/);
+      await phone.capture('editor-map-expanded');
+    }
     await scrollToEnd(phone);
     await phone.capture('editor-closed');
 
