@@ -13,6 +13,7 @@ import {
 } from '../test/bars';
 import { buildCrawl, pressControl } from '../test/planning';
 import { renderScreen } from '../test/render';
+import { setWindow, SMALL_WINDOW } from '../test/window';
 import DiscoverScreen from './DiscoverScreen';
 
 const BARS = [
@@ -44,6 +45,18 @@ test('lists the bars around the device with their status, and a row opens Bar De
   await waitFor(() =>
     expect(getRoute()).toEqual({ name: 'BarDetail', params: { barId: 'n-venn' } }),
   );
+});
+
+test('a small screen has its filters in the filter sheet only', async () => {
+  setWindow(SMALL_WINDOW);
+  await renderDiscover();
+  await screen.findByText('3 bars nearby');
+  expect(screen.queryByRole('checkbox', { name: 'Club' })).toBeNull();
+
+  await pressControl('Filters');
+  await pressControl('Club', 'checkbox');
+  await pressControl('Show 1 bar');
+  await waitFor(() => expect(listRowNames()).toEqual(['Skohan']));
 });
 
 test('a pin opens Bar Detail', async () => {

@@ -1,15 +1,16 @@
 import BottomSheet, { BottomSheetFlatList } from '@gorhom/bottom-sheet';
 import { useIsFocused } from '@react-navigation/native';
-import Radar from 'lucide-react-native/icons/radar';
-import { useRef, useState } from 'react';
+import Zap from 'lucide-react-native/icons/zap';
+import { useMemo, useRef, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 
+import { MaxFontScaleContext } from '../../context/MaxFontScaleContext';
 import useAndroidBack from '../../hooks/useAndroidBack';
-import { colors, maxFontScales, radius, spacing } from '../../styles';
-import { formatCount, formatDate, formatDistance } from '../../utils/format';
+import { colors, maxFontScales, radius, sizes, spacing } from '../../styles';
+import { formatCount, formatDate } from '../../utils/format';
 import AddBarRow from '../bars/AddBarRow';
 import BarRow from '../bars/BarRow';
-import Chip from '../Chip';
+import Button from '../Button';
 import ErrorState from '../ErrorState';
 import LocationNotice from '../location/LocationNotice';
 import SkeletonRows from '../SkeletonRows';
@@ -18,21 +19,23 @@ import Text from '../Text';
 import Touchable from '../Touchable';
 import NoBarsState from './NoBarsState';
 
-/** The list under the map. It rests at `snapPoints[0]` and opens to `snapPoints[1]`. */
+/** The list under the map. It rests at `restingHeight`, and opens to `topInset` below the top. */
 export default function BarListSheet({
-  snapPoints,
+  restingHeight,
+  topInset,
   query,
   bars,
   now,
   filters,
   hasLocationNotice,
   onChangeFilters,
-  onOpenFilters,
+  onGoNow,
   onPressBar,
   onAddBar,
 }) {
   const sheetRef = useRef(null);
   const [isExpanded, setIsExpanded] = useState(false);
+  const snapPoints = useMemo(() => [restingHeight, '100%'], [restingHeight]);
   const toggleSheet = () => sheetRef.current.snapToIndex(isExpanded ? 0 : 1);
   useAndroidBack(toggleSheet, useIsFocused() && isExpanded);
 
@@ -66,6 +69,7 @@ export default function BarListSheet({
     <BottomSheet
       ref={sheetRef}
       snapPoints={snapPoints}
+      topInset={topInset}
       enableDynamicSizing={false}
       animateOnMount={false}
       accessible={false}
@@ -75,19 +79,16 @@ export default function BarListSheet({
       handleComponent={Handle}
       onChange={(index) => setIsExpanded(index > 0)}
     >
-      <View style={styles.header}>
-        <Touchable aria-expanded={isExpanded} style={styles.title} onPress={toggleSheet}>
-          <Text variant="subheading" numberOfLines={1} maxFontSizeMultiplier={maxFontScales.pinned}>
-            {bars.length > 0 ? `${formatCount(bars.length, 'bar')} nearby` : 'Bars nearby'}
-          </Text>
-        </Touchable>
-        <Chip
-          label={formatDistance(filters.radiusM)}
-          aria-label={`Radius: ${formatDistance(filters.radiusM)}`}
-          icon={Radar}
-          onPress={onOpenFilters}
-        />
-      </View>
+      <MaxFontScaleContext value={maxFontScales.pinned}>
+        <View style={styles.header}>
+          <Touchable aria-expanded={isExpanded} style={styles.title} onPress={toggleSheet}>
+            <Text variant="subheading" numberOfLines={2}>
+              {bars.length > 0 ? `${formatCount(bars.length, 'bar')} nearby` : 'Bars nearby'}
+            </Text>
+          </Touchable>
+          {bars.length > 0 && <Button label="Go now" icon={Zap} compact onPress={onGoNow} />}
+        </View>
+      </MaxFontScaleContext>
       <BottomSheetFlatList
         data={bars}
         keyExtractor={(bar) => bar.id}
@@ -143,11 +144,12 @@ const styles = StyleSheet.create({
   },
   header: {
     flexDirection: 'row',
-    alignItems: 'stretch',
+    alignItems: 'center',
     gap: spacing.md,
+    paddingTop: spacing.xs,
     paddingHorizontal: spacing.gutter,
   },
-  title: { flex: 1, justifyContent: 'center' },
+  title: { flex: 1, minHeight: sizes.touchTarget, justifyContent: 'center' },
   list: { paddingHorizontal: spacing.gutter, paddingBottom: spacing.xl },
   notices: { gap: spacing.sm },
   state: { flexGrow: 0, gap: spacing.md, paddingVertical: spacing.sm },

@@ -1,11 +1,10 @@
 import { LinearGradient } from 'expo-linear-gradient';
 import LocateFixed from 'lucide-react-native/icons/locate-fixed';
 import RotateCw from 'lucide-react-native/icons/rotate-cw';
-import Zap from 'lucide-react-native/icons/zap';
 import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { applyOpacity, colors, radius, spacing } from '../../styles';
+import { applyOpacity, colors, spacing } from '../../styles';
 import { getDistanceM, getRegionAround } from '../../utils/geo';
 import Button from '../Button';
 import IconButton from '../IconButton';
@@ -41,7 +40,6 @@ export default function DiscoverMap({
   style,
   onChangeCenter,
   onPressBar,
-  onGoNow,
 }) {
   const [cameraKey, setCameraKey] = useState(0);
   const [view, setView] = useState(null);
@@ -82,9 +80,6 @@ export default function DiscoverMap({
           onPress={() => onChangeCenter({ lat: view.region.lat, lon: view.region.lon })}
         />
       )}
-      {bars.length > 0 && (
-        <Button label="Go now" icon={Zap} compact style={styles.goNow} onPress={onGoNow} />
-      )}
       {position && (
         <IconButton
           icon={LocateFixed}
@@ -101,14 +96,6 @@ const styles = StyleSheet.create({
   // Fades out the pins that pass under the search bar and the filters.
   scrim: { position: 'absolute', top: 0, left: 0, right: 0, pointerEvents: 'none' },
   searchArea: { position: 'absolute', alignSelf: 'center' },
-  // The buttons clear the map provider's logo and the credit link.
-  goNow: {
-    position: 'absolute',
-    left: spacing.gutter - 3,
-    bottom: 41,
-    borderWidth: 3,
-    borderColor: colors.mapLand,
-    borderRadius: radius.pill,
-  },
+  // Clears the credit link.
   locate: { position: 'absolute', right: spacing.gutter, bottom: 44 },
 });

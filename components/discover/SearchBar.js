@@ -2,7 +2,7 @@ import Search from 'lucide-react-native/icons/search';
 import SlidersHorizontal from 'lucide-react-native/icons/sliders-horizontal';
 import { StyleSheet, View } from 'react-native';
 
-import { colors, maxFontScales, radius, shadows, sizes, spacing } from '../../styles';
+import { colors, radius, shadows, sizes, spacing } from '../../styles';
 import IconButton from '../IconButton';
 import Text from '../Text';
 import Touchable from '../Touchable';
@@ -18,7 +18,7 @@ export default function SearchBar({ placeName, filterCount, onSearch, onOpenFilt
         <Text
           muted={!placeName}
           numberOfLines={1}
-          maxFontSizeMultiplier={maxFontScales.pinned}
+
           style={styles.label}
         >
           {placeName ?? LABEL}
