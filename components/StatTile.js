@@ -16,7 +16,7 @@ export default function StatTile({ value, label, color, style, ...cardProps }) {
       <Text variant="heading" color={color} align="center" maxFontSizeMultiplier={1.3}>
         {value}
       </Text>
-      <Text variant="caption" muted align="center" maxFontSizeMultiplier={1.5}>
+      <Text variant="caption" muted align="center" maxFontSizeMultiplier={1.3}>
         {label}
       </Text>
     </Card>

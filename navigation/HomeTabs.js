@@ -2,20 +2,23 @@ import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
 import { StyleSheet, View } from 'react-native';
 import SyncBanner from '../components/offline/SyncBanner';
 import TabBar from '../components/TabBar';
+import { MaxFontScaleContext } from '../context/MaxFontScaleContext';
 import { useNotificationDelivery } from '../hooks/useNotificationDelivery';
 import { useUnreadCount } from '../hooks/useNotifications';
 import ActivityScreen from '../screens/ActivityScreen';
 import CrawlsScreen from '../screens/CrawlsScreen';
 import DiscoverScreen from '../screens/DiscoverScreen';
 import ProfileScreen from '../screens/ProfileScreen';
-import { colors, spacing } from '../styles';
+import { colors, maxFontScales, spacing } from '../styles';
 
 const Tabs = createBottomTabNavigator();
 
 function renderTabBar(props) {
   return (
     <View style={styles.footer}>
-      <SyncBanner style={styles.banner} />
+      <MaxFontScaleContext value={maxFontScales.pinned}>
+        <SyncBanner style={styles.banner} />
+      </MaxFontScaleContext>
       <TabBar {...props} />
     </View>
   );

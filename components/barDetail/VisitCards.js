@@ -1,14 +1,13 @@
 import { useNavigation } from '@react-navigation/native';
 import MapPinCheck from 'lucide-react-native/icons/map-pin-check';
 import { useState } from 'react';
-import { View } from 'react-native';
 
 import { colors } from '../../styles';
 import { formatCount, formatDateTime, formatRelativeTime } from '../../utils/format';
 import Avatar from '../Avatar';
 import AvatarStack from '../AvatarStack';
 import ListRow from '../ListRow';
-import Sheet from '../Sheet';
+import ListSheet from '../ListSheet';
 
 const COUNT_WORDS = { 1: 'once', 2: 'twice' };
 
@@ -45,26 +44,31 @@ export default function VisitCards({ detail }) {
           onPress={myCheckInCount > 1 ? () => setOpenSheet('own') : undefined}
         />
       )}
-      <Sheet visible={openSheet === 'friends'} title="Friends who have been" onClose={closeSheet}>
-        <View>
-          {friendVisits.map(({ user, lastCheckInAt }) => (
+      {openSheet === 'friends' && (
+        <ListSheet
+          title="Friends who have been"
+          items={friendVisits}
+          getKey={({ user }) => user.id}
+          renderRow={({ user, lastCheckInAt }) => (
             <ListRow
-              key={user.id}
               left={<Avatar user={user} />}
               title={user.displayName}
               subtitle={formatDateTime(lastCheckInAt)}
               onPress={() => openProfile(user)}
             />
-          ))}
-        </View>
-      </Sheet>
-      <Sheet visible={openSheet === 'own'} title="Your latest check-ins" onClose={closeSheet}>
-        <View>
-          {myCheckInTimes.map((time) => (
-            <ListRow key={time} icon={MapPinCheck} title={formatDateTime(time)} />
-          ))}
-        </View>
-      </Sheet>
+          )}
+          onClose={closeSheet}
+        />
+      )}
+      {openSheet === 'own' && (
+        <ListSheet
+          title="Your latest check-ins"
+          items={myCheckInTimes}
+          getKey={(time) => time}
+          renderRow={(time) => <ListRow icon={MapPinCheck} title={formatDateTime(time)} />}
+          onClose={closeSheet}
+        />
+      )}
     </>
   );
 }
