@@ -29,5 +29,5 @@ export default function ButtonRow({ note, children, style }) {
 const styles = StyleSheet.create({
   container: { gap: spacing.sm },
   row: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'flex-end', gap: spacing.md },
-  cell: { flexGrow: 1, minWidth: '38%', maxWidth: '100%' },
+  cell: { flexGrow: 1, minWidth: '36%', maxWidth: '100%' },
 });

@@ -1,4 +1,5 @@
 import { StyleSheet, View } from 'react-native';
+import { useLargeTextLayout } from '../hooks/useLargeTextLayout';
 import { spacing } from '../styles';
 import Button from './Button';
 import IconTile from './IconTile';
@@ -16,9 +17,10 @@ export default function EmptyState({
   children,
   style,
 }) {
+  const { isLargeText } = useLargeTextLayout();
   return (
     <View style={[styles.container, style]}>
-      <IconTile icon={icon} color={color} size={72} round />
+      {!isLargeText && <IconTile icon={icon} color={color} size={72} round />}
       <View style={styles.text}>
         <Text variant="subheading" align="center">
           {title}

@@ -51,7 +51,7 @@ export default function ListRow({
             </Text>
           ) : null}
         </View>
-        {right}
+        {isLargeText && right ? <View style={styles.wrappedRight}>{right}</View> : right}
         {hasChevron && !isLargeText && <ChevronRight size={sizes.icon} color={colors.textMuted} />}
       </Body>
       {actions && (
@@ -83,6 +83,13 @@ const styles = StyleSheet.create({
   },
   cardBody: { paddingHorizontal: spacing.lg, paddingVertical: 14 },
   fill: { flex: 1 },
+  wrappedRight: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.md,
+    maxWidth: '100%',
+    marginLeft: 'auto',
+  },
   actions: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm, marginLeft: spacing.sm },
   cardActions: { marginLeft: 0, paddingRight: spacing.md },
   stackedActions: { justifyContent: 'flex-end', paddingBottom: spacing.md },

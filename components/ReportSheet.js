@@ -15,7 +15,7 @@ import TextField from './TextField';
 const MAX_DETAILS_LENGTH = 500;
 
 const REASON_LABELS = {
-  inappropriate: 'Offensive or inappropriate',
+  inappropriate: 'Offensive content',
   harassment: 'Harassment or bullying',
   spam: 'Spam or fake',
   closed: 'Closed for good',

@@ -11,6 +11,7 @@ import {
 import { SafeAreaProvider } from 'react-native-safe-area-context';
 import { spacing } from '../styles';
 import Screen from './Screen';
+import Text from './Text';
 
 const FRAME = { x: 0, y: 0, width: 390, height: 844 };
 const INSETS = { top: 59, bottom: 34, left: 0, right: 0 };
@@ -73,4 +74,10 @@ test('pull to refresh spins until the refresh has settled', async () => {
 
   await act(async () => finishRefresh());
   expect(getControl().props.refreshing).toBe(false);
+});
+
+test('text grows less in the footer than in the content', () => {
+  renderFrame({ footer: <Text>Footer</Text>, children: <Text>Content</Text> });
+  const getMaxScale = (text) => screen.getByText(text).props.maxFontSizeMultiplier;
+  expect([getMaxScale('Content'), getMaxScale('Footer')]).toEqual([2, 1.4]);
 });

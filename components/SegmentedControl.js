@@ -1,4 +1,5 @@
 import { StyleSheet, View } from 'react-native';
+import { useLargeTextLayout } from '../hooks/useLargeTextLayout';
 import { colors, maxFontScales, radius, sizes, spacing } from '../styles';
 import { playSelectionHaptic } from '../utils/haptics';
 import Text from './Text';
@@ -6,8 +7,13 @@ import Touchable from './Touchable';
 
 /** `options` is `[{ value, label }]`. `label` names the whole control for screen readers. */
 export default function SegmentedControl({ label, options, value, onChange, disabled, style }) {
+  const { isLargeText } = useLargeTextLayout();
   return (
-    <View role="tablist" aria-label={label} style={[styles.track, style]}>
+    <View
+      role="tablist"
+      aria-label={label}
+      style={[styles.track, isLargeText && styles.wrapping, style]}
+    >
       {options.map((option) => {
         const isSelected = option.value === value;
         return (
@@ -17,7 +23,7 @@ export default function SegmentedControl({ label, options, value, onChange, disa
             aria-label={option.label}
             aria-selected={isSelected}
             disabled={disabled}
-            style={[styles.target, options.length === 2 && styles.half]}
+            style={[styles.target, options.length === 2 && !isLargeText && styles.half]}
             onPress={() => {
               playSelectionHaptic();
               onChange(option.value);
@@ -41,7 +47,8 @@ export default function SegmentedControl({ label, options, value, onChange, disa
 }
 
 const styles = StyleSheet.create({
-  track: { flexDirection: 'row', borderRadius: radius.pill, backgroundColor: colors.surface },
+  track: { flexDirection: 'row', borderRadius: radius.sheet, backgroundColor: colors.surface },
+  wrapping: { flexWrap: 'wrap' },
   target: { flexGrow: 1, flexShrink: 1, minHeight: sizes.touchTarget, padding: spacing.xs },
   half: { width: '50%' },
   segment: {

@@ -66,7 +66,7 @@ export default function TextField({
           placeholderTextColor={colors.textMuted}
           selectionColor={colors.textAccent}
           keyboardAppearance="dark"
-          maxFontSizeMultiplier={maxFontScales.content}
+          maxFontSizeMultiplier={pill ? maxFontScales.pinned : maxFontScales.content}
           style={[styles.input, inputProps.multiline && styles.multiline]}
           onFocus={handleFocus}
           onBlur={handleBlur}

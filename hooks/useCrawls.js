@@ -22,7 +22,7 @@ export const crawlKeys = {
 };
 
 /** Every live, upcoming and draft crawl of the user, invitations included. */
-export const activeCrawlsQuery = {
+const activeCrawlsQuery = {
   queryKey: crawlKeys.list('active'),
   queryFn: async () => (await listCrawls()).items,
 };

@@ -8,25 +8,23 @@ const MIN_REGULAR_HEIGHT = 640;
 const ONE_ROW_LIST_HEIGHT = 148;
 const RESTING_LIST_RATIO = 0.345;
 // An empty or failed list needs this height to show its action without a drag.
-const EMPTY_LIST_HEIGHT = 290;
-const MAX_EMPTY_LIST_RATIO = 0.53;
+const EMPTY_LIST_HEIGHT = 296;
 
 /**
  * How Discover divides the window. `topInset` is the bottom edge of the controls over the map.
  * Nothing is measured, so the first frame is in its final layout.
  */
 export function useDiscoverLayout({ isListEmpty }) {
-  const { height, fontScale } = useWindowDimensions();
+  const { height } = useWindowDimensions();
   const controlsTop = useSafeAreaInsets().top + spacing.sm;
   const isShort = height < MIN_REGULAR_HEIGHT;
   const quickFiltersHeight = isShort ? 0 : spacing.xs + sizes.touchTarget;
   const listHeight = isShort ? ONE_ROW_LIST_HEIGHT : height * RESTING_LIST_RATIO;
-  const emptyListHeight = Math.min(EMPTY_LIST_HEIGHT * fontScale, height * MAX_EMPTY_LIST_RATIO);
 
   return {
     controlsTop,
     topInset: controlsTop + sizes.control + quickFiltersHeight,
     hasQuickFilters: !isShort,
-    restingListHeight: Math.round(Math.max(listHeight, isListEmpty ? emptyListHeight : 0)),
+    restingListHeight: Math.round(Math.max(listHeight, isListEmpty ? EMPTY_LIST_HEIGHT : 0)),
   };
 }

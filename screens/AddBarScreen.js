@@ -62,7 +62,7 @@ export default function AddBarScreen({ navigation, route }) {
 
   return (
     <Screen
-      header={<Header title="Add a missing bar" back="close" />}
+      header={<Header title="Add a bar" back="close" />}
       footer={
         <>
           {errorMessage && !isNameError && <Banner tone="danger" message={errorMessage} />}

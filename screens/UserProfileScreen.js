@@ -7,7 +7,7 @@ import UserMenu from '../components/friends/UserMenu';
 import Header from '../components/Header';
 import PastCrawlRow from '../components/profile/PastCrawlRow';
 import StatRow from '../components/profile/StatRow';
-import QueryView from '../components/QueryView';
+import QueryList from '../components/QueryList';
 import Screen from '../components/Screen';
 import SectionLabel from '../components/SectionLabel';
 import Skeleton from '../components/Skeleton';
@@ -28,39 +28,44 @@ export default function UserProfileScreen({ navigation, route }) {
   );
 
   return (
-    <Screen header={<Header right={menu} />} onRefresh={profile.refetch}>
-      <QueryView query={profile} skeleton={<ProfileSkeleton />}>
-        {({ user, friendship, pointsTotal, checkInCount, sharedCrawls }) => (
-          <>
-            <Identity user={user} />
-            {!isOwn && <FriendshipStatus user={user} friendship={friendship} />}
-            {pointsTotal !== undefined && (
-              <StatRow
-                stats={[
-                  { count: pointsTotal, noun: 'point', color: colors.points },
-                  { count: checkInCount, noun: 'check-in' },
-                  { count: sharedCrawls.length, noun: 'shared night' },
-                ]}
-              />
-            )}
-            {sharedCrawls.length > 0 ? (
-              <SectionLabel>Nights together</SectionLabel>
-            ) : (
-              <EmptyState
-                icon={MoonStar}
-                title="No nights together yet"
-                message="Crawls that you both finish will show up here."
-                actionLabel="Plan a crawl"
-                onAction={() => navigation.navigate('CrawlEditor', {})}
-              />
-            )}
-            {sharedCrawls.map((crawl) => (
-              <PastCrawlRow key={crawl.id} crawl={crawl} />
-            ))}
-          </>
-        )}
-      </QueryView>
+    <Screen header={<Header right={menu} />} scroll={false} padded={false}>
+      <QueryList
+        query={profile}
+        items={profile.data?.sharedCrawls ?? []}
+        renderItem={({ item }) => <PastCrawlRow crawl={item} />}
+        header={profile.data && <UserSummary profile={profile.data} isOwn={isOwn} />}
+        skeleton={<ProfileSkeleton />}
+        empty={
+          <EmptyState
+            icon={MoonStar}
+            title="No nights together yet"
+            message="Crawls that you both finish will show up here."
+            actionLabel="Plan a crawl"
+            onAction={() => navigation.navigate('CrawlEditor', {})}
+          />
+        }
+      />
     </Screen>
+  );
+}
+
+function UserSummary({ profile, isOwn }) {
+  const { user, friendship, pointsTotal, checkInCount, sharedCrawls } = profile;
+  return (
+    <>
+      <Identity user={user} />
+      {!isOwn && <FriendshipStatus user={user} friendship={friendship} />}
+      {pointsTotal !== undefined && (
+        <StatRow
+          stats={[
+            { count: pointsTotal, noun: 'point', color: colors.points },
+            { count: checkInCount, noun: 'check-in' },
+            { count: sharedCrawls.length, noun: 'shared night' },
+          ]}
+        />
+      )}
+      {sharedCrawls.length > 0 && <SectionLabel>Nights together</SectionLabel>}
+    </>
   );
 }
 

@@ -1,4 +1,4 @@
-import { formatCount, formatDay, formatOrdinal } from './format';
+import { formatCount, formatDay, formatOrdinal, joinDetails } from './format';
 
 /** Returns the day label to display above `items[index]`, or null inside a day. */
 export function getDayHeading(items, index) {
@@ -47,6 +47,6 @@ export function describeFeedItem({ kind, bar, crawl, result, photoCount }) {
   return {
     action: result.isWinner ? 'won' : 'finished',
     subject: crawl.title,
-    detail: [result.teamName, stops, players].filter(Boolean).join(' · '),
+    detail: joinDetails(result.teamName, stops, players),
   };
 }

@@ -140,3 +140,8 @@ export function formatIsoDate(date) {
 export function formatWeekday(time, timeZone, length = 'short') {
   return formatInTimeZone(time, { weekday: length }, timeZone);
 }
+
+/** Joins the non-empty `details` with middle dots. */
+export function joinDetails(...details) {
+  return details.filter(Boolean).join(' · ');
+}

@@ -6,7 +6,7 @@ import { useAuth } from '../../context/AuthContext';
 import { useLargeTextLayout } from '../../hooks/useLargeTextLayout';
 import { colors, fonts, radius, sizes, spacing } from '../../styles';
 import { describeFeedItem } from '../../utils/activity';
-import { countCalendarDays, formatRelativeTime, formatTime } from '../../utils/format';
+import { countCalendarDays, formatRelativeTime, formatTime, joinDetails } from '../../utils/format';
 import PhotoThumbnail from '../album/PhotoThumbnail';
 import Avatar from '../Avatar';
 import Card from '../Card';
@@ -59,7 +59,7 @@ function FeedCard({ item }) {
               </Text>
             </Text>
             <Text variant="caption" muted numberOfLines={2}>
-              {[formatItemTime(item.occurredAt), detail].filter(Boolean).join(' · ')}
+              {joinDetails(formatItemTime(item.occurredAt), detail)}
             </Text>
           </View>
           {item.points > 0 && (

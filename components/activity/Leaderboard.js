@@ -1,13 +1,13 @@
 import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 import { useAuth } from '../../context/AuthContext';
 import { useLeaderboard } from '../../hooks/useActivity';
 import { useRefetchOnFocus } from '../../hooks/useRefetchOnFocus';
 import { applyOpacity, colors, spacing } from '../../styles';
 import { formatNumber } from '../../utils/format';
 import Avatar from '../Avatar';
-import Chip from '../Chip';
+import ChoiceChips from '../ChoiceChips';
 import ListRow from '../ListRow';
 import QueryList from '../QueryList';
 import SkeletonRows from '../SkeletonRows';
@@ -15,7 +15,7 @@ import Text from '../Text';
 import LeaderboardTop, { getEntryLabel, TOP_ENTRY_COUNT } from './LeaderboardTop';
 import NoFriendsCard from './NoFriendsCard';
 
-const PERIOD_LABELS = { week: 'This week', all: 'All time' };
+const PERIODS = { week: { label: 'This week' }, all: { label: 'All time' } };
 
 export default function Leaderboard() {
   const navigation = useNavigation();
@@ -42,17 +42,13 @@ export default function Leaderboard() {
       skeleton={<SkeletonRows count={5} round />}
       header={
         <>
-          <View role="radiogroup" aria-label="Period" style={styles.periods}>
-            {Object.entries(PERIOD_LABELS).map(([value, label]) => (
-              <Chip
-                key={value}
-                role="radio"
-                label={label}
-                selected={value === period}
-                onPress={() => setPeriod(value)}
-              />
-            ))}
-          </View>
+          <ChoiceChips
+            label="Period"
+            options={PERIODS}
+            value={period}
+            onChange={setPeriod}
+            style={styles.periods}
+          />
           {entries.length === 1 && <NoFriendsCard />}
           {topEntries.length > 0 && (
             <LeaderboardTop entries={topEntries} getName={getName} onPressEntry={openProfile} />
@@ -86,7 +82,7 @@ export default function Leaderboard() {
 }
 
 const styles = StyleSheet.create({
-  periods: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.sm, marginVertical: -spacing.xs },
+  periods: { marginVertical: -spacing.xs },
   rank: { minWidth: 20 },
   ownRow: {
     borderColor: applyOpacity(colors.glow, 0.5),

@@ -3,6 +3,7 @@ import { useState } from 'react';
 
 import { useCheckIn } from '../../hooks/useCheckIn';
 import { useIsNarrowScreen } from '../../hooks/useIsNarrowScreen';
+import { useLargeTextLayout } from '../../hooks/useLargeTextLayout';
 import Button from '../Button';
 import ButtonRow from '../ButtonRow';
 import CheckInButton from '../checkIn/CheckInButton';
@@ -12,6 +13,7 @@ import AddToCrawlSheet from '../crawls/AddToCrawlSheet';
 /** The pinned actions of Bar Detail: Add to crawl and Check in. */
 export default function BarActions({ bar, lastCheckInAt }) {
   const isNarrowScreen = useIsNarrowScreen();
+  const { isLargeText } = useLargeTextLayout();
   const checkIn = useCheckIn({ bar, lastCheckInAt });
   const [isSheetVisible, setIsSheetVisible] = useState(false);
   return (
@@ -21,7 +23,7 @@ export default function BarActions({ bar, lastCheckInAt }) {
         <Button
           label={isNarrowScreen ? 'Add' : 'Add to crawl'}
           aria-label="Add to crawl"
-          icon={Plus}
+          icon={isLargeText ? undefined : Plus}
           variant="secondary"
           onPress={() => setIsSheetVisible(true)}
         />

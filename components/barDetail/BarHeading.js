@@ -7,9 +7,9 @@ import { colors, spacing } from '../../styles';
 import { formatDistance } from '../../utils/format';
 import { getDistanceM } from '../../utils/geo';
 import OpenStatus from '../bars/OpenStatus';
-import WrapRow from '../bars/WrapRow';
 import Tag from '../Tag';
 import Text from '../Text';
+import WrapRow from '../WrapRow';
 
 const MAX_LARGE_NAME_LENGTH = 30;
 

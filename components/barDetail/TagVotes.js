@@ -2,10 +2,10 @@ import { View } from 'react-native';
 
 import { VOTE_TAGS } from '../../constants/barTags';
 import { useSetTagVote } from '../../hooks/useBars';
-import WrapRow from '../bars/WrapRow';
 import Chip from '../Chip';
 import SectionLabel from '../SectionLabel';
 import Text from '../Text';
+import WrapRow from '../WrapRow';
 
 /** What users say a bar is like. The chips take a vote once the user has checked in there. */
 export default function TagVotes({ detail }) {

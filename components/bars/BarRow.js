@@ -4,7 +4,8 @@ import { StyleSheet, View } from 'react-native';
 import { getServerTime } from '../../api/serverClock';
 import { getBarKind } from '../../constants/barKinds';
 import { OPEN_STATE_COLORS } from '../../constants/openStates';
-import { formatDistance, formatDuration } from '../../utils/format';
+import { useLargeTextLayout } from '../../hooks/useLargeTextLayout';
+import { formatDistance, formatDuration, joinDetails } from '../../utils/format';
 import { formatOpenStatus, getOpenState } from '../../utils/openStatus';
 import KindIcon from '../KindIcon';
 import ListRow from '../ListRow';
@@ -13,12 +14,10 @@ import Text from '../Text';
 // 5 km/h along streets, which are about 1.3 times as long as the straight line.
 const SECONDS_PER_STRAIGHT_METRE = 0.94;
 const MAX_WALK_M = 5000;
-// Larger text would leave the name too little width.
-const MAX_DISTANCE_FONT_SCALE = 1.3;
 
 /** "Pub · Keskuskatu 7". The town, which follows the comma, is the same down a whole list. */
 function describeBar({ kind, address }) {
-  return [getBarKind(kind).label, address?.split(',')[0]].filter(Boolean).join(' · ');
+  return joinDetails(getBarKind(kind).label, address?.split(',')[0]);
 }
 
 /**
@@ -28,14 +27,19 @@ function describeBar({ kind, address }) {
 function BarRow({ bar, now = getServerTime(), onPress }) {
   const openState = getOpenState(bar, now);
   const isUnknown = openState === 'unknown';
+  const { isLargeText } = useLargeTextLayout();
+  const status = isUnknown ? describeBar(bar) : formatOpenStatus(bar, now);
+  const hasDistance = bar.distanceM !== undefined;
   return (
     <ListRow
       title={bar.name}
-      subtitle={isUnknown ? describeBar(bar) : formatOpenStatus(bar, now)}
-      subtitleLineCount={isUnknown ? 1 : undefined}
+      subtitle={
+        hasDistance && isLargeText ? `${formatDistance(bar.distanceM)} · ${status}` : status
+      }
+      subtitleLineCount={isUnknown && !isLargeText ? 1 : undefined}
       subtitleColor={OPEN_STATE_COLORS[openState]}
-      left={<KindIcon kind={bar.kind} />}
-      right={bar.distanceM === undefined ? undefined : <Distance distanceM={bar.distanceM} />}
+      left={<KindIcon kind={bar.kind} size={isLargeText ? 36 : 48} />}
+      right={hasDistance && !isLargeText && <Distance distanceM={bar.distanceM} />}
       onPress={() => onPress(bar)}
       divider
     />
@@ -45,11 +49,9 @@ function BarRow({ bar, now = getServerTime(), onPress }) {
 function Distance({ distanceM }) {
   return (
     <View style={styles.distance}>
-      <Text variant="smallStrong" maxFontSizeMultiplier={MAX_DISTANCE_FONT_SCALE}>
-        {formatDistance(distanceM)}
-      </Text>
+      <Text variant="smallStrong">{formatDistance(distanceM)}</Text>
       {distanceM <= MAX_WALK_M && (
-        <Text variant="caption" muted maxFontSizeMultiplier={MAX_DISTANCE_FONT_SCALE}>
+        <Text variant="caption" muted>
           {formatDuration(distanceM * SECONDS_PER_STRAIGHT_METRE)}
         </Text>
       )}

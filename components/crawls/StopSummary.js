@@ -9,13 +9,18 @@ import StopBadge from './StopBadge';
 
 /** The number, name, time and par of a stop, laid out for a row. `children` go under the time. */
 export default function StopSummary({ stop, number, showPar, children }) {
-  const { isLargeText } = useLargeTextLayout();
+  const { isLargeText, rowStyle, textStyle } = useLargeTextLayout();
   return (
-    <View style={styles.row}>
+    <View style={[styles.row, rowStyle]}>
       <StopBadge number={number} isHidden={!stop.bar} />
-      <View style={styles.details}>
+      <View style={[styles.details, textStyle]}>
         <View style={styles.text}>
-          <Text variant="bodyStrong" muted={!stop.bar} numberOfLines={isLargeText ? 4 : 2}>
+          <Text
+            variant="bodyStrong"
+            muted={!stop.bar}
+            maxFontSizeMultiplier={1.8}
+            numberOfLines={isLargeText ? 4 : 2}
+          >
             {stop.bar?.name ?? `Mystery stop ${number}`}
           </Text>
           <Text variant="small" color={stop.isClosedOnArrival ? colors.warning : colors.textMuted}>

@@ -101,7 +101,11 @@ export default function BarListSheet({
             {hasLocationNotice && <LocationNotice purpose="see the bars around you" />}
           </View>
         }
-        ListEmptyComponent={renderEmptyState()}
+        ListEmptyComponent={
+          <MaxFontScaleContext value={maxFontScales.pinned}>
+            {renderEmptyState()}
+          </MaxFontScaleContext>
+        }
         ListFooterComponent={
           bars.length > 0 ? (
             <>

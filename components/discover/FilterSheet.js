@@ -1,13 +1,13 @@
 import { AMENITY_TAGS, VOTE_TAGS } from '../../constants/barTags';
 import { DEFAULT_FILTERS, RADIUS_OPTIONS_M } from '../../utils/barFilters';
 import { formatCount, formatDistance } from '../../utils/format';
-import ChoiceChips from '../bars/ChoiceChips';
-import WrapRow from '../bars/WrapRow';
 import Button from '../Button';
 import ButtonRow from '../ButtonRow';
+import ChoiceChips from '../ChoiceChips';
 import SectionLabel from '../SectionLabel';
 import Sheet from '../Sheet';
 import SwitchRow from '../SwitchRow';
+import WrapRow from '../WrapRow';
 import FilterChips, { FILTER_KINDS } from './FilterChips';
 
 const CHIP_GROUPS = [

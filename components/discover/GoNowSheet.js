@@ -4,8 +4,8 @@ import { useState } from 'react';
 import { DEFAULT_STOP_COUNT, VIBES } from '../../constants/vibes';
 import { useGenerateCrawl } from '../../hooks/useGenerator';
 import { playSuccessHaptic } from '../../utils/haptics';
-import ChoiceChips from '../bars/ChoiceChips';
 import Button from '../Button';
+import ChoiceChips from '../ChoiceChips';
 import GeneratorError from '../generator/GeneratorError';
 import Sheet from '../Sheet';
 

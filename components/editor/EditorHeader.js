@@ -7,6 +7,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { TITLE_MAX_LENGTH } from '../../constants/crawlLimits';
 import { useIsNarrowScreen } from '../../hooks/useIsNarrowScreen';
+import { useLargeTextLayout } from '../../hooks/useLargeTextLayout';
 import { colors, maxFontScales, sizes, spacing } from '../../styles';
 import BackButton from '../BackButton';
 import IconButton from '../IconButton';
@@ -20,6 +21,7 @@ const ONE_LINE_TITLE_LENGTH = 17;
 export default function EditorHeader({ title, onChangeTitle, isInviting, onInvite, onOpenMenu }) {
   const [isRenaming, setIsRenaming] = useState(false);
   const isTitleSmall = useIsNarrowScreen() || title.length > ONE_LINE_TITLE_LENGTH;
+  const { isLargeText } = useLargeTextLayout();
   const isBlank = !title.trim();
 
   if (isRenaming) {
@@ -34,6 +36,7 @@ export default function EditorHeader({ title, onChangeTitle, isInviting, onInvit
           onChangeText={onChangeTitle}
           onBlur={finishRenaming}
           maxLength={TITLE_MAX_LENGTH}
+          maxFontSizeMultiplier={maxFontScales.pinned}
           returnKeyType="done"
           autoFocus
           selectTextOnFocus
@@ -68,9 +71,11 @@ export default function EditorHeader({ title, onChangeTitle, isInviting, onInvit
         >
           {isBlank ? 'Name your crawl' : title}
         </Text>
-        <View>
-          <Pencil size={14} color={colors.textMuted} />
-        </View>
+        {!isLargeText && (
+          <View>
+            <Pencil size={14} color={colors.textMuted} />
+          </View>
+        )}
       </Touchable>
       <IconButton icon={UserPlus} label="Invite friends" loading={isInviting} onPress={onInvite} />
       {onOpenMenu && <IconButton icon={Ellipsis} label="More options" onPress={onOpenMenu} />}
@@ -95,5 +100,5 @@ const styles = StyleSheet.create({
     gap: 6,
     marginLeft: spacing.xs,
   },
-  titleText: { flexShrink: 1 },
+  titleText: { flexShrink: 1, minWidth: 0 },
 });

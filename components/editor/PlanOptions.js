@@ -12,6 +12,7 @@ import { formatCount, formatDateTime } from '../../utils/format';
 import { changeMode, hasHiddenStops } from '../../utils/plan';
 import Chip from '../Chip';
 import SegmentedControl from '../SegmentedControl';
+import WrapRow from '../WrapRow';
 
 const MODE_OPTIONS = Object.entries(CRAWL_MODES).map(([value, { label }]) => ({ value, label }));
 
@@ -45,7 +46,7 @@ export default function PlanOptions({
           onChange={(mode) => editPlan((current) => changeMode(current, mode))}
         />
       )}
-      <View style={styles.chips}>
+      <WrapRow>
         <Chip
           icon={CalendarClock}
           label={formatDateTime(plan.startAt)}
@@ -71,7 +72,7 @@ export default function PlanOptions({
             onPress={onDraftClues}
           />
         )}
-      </View>
+      </WrapRow>
       {isPickingStart && (
         <DateTimePicker
           mode="datetime"
@@ -88,5 +89,4 @@ export default function PlanOptions({
 
 const styles = StyleSheet.create({
   options: { gap: spacing.sm },
-  chips: { flexDirection: 'row', flexWrap: 'wrap', columnGap: spacing.sm },
 });

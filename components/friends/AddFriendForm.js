@@ -5,7 +5,6 @@ import { getErrorMessage } from '../../api/client';
 import { useAuth } from '../../context/AuthContext';
 import { useRequestFriendship } from '../../hooks/useFriends';
 import useToast from '../../hooks/useToast';
-import { maxFontScales } from '../../styles';
 import IconButton from '../IconButton';
 import TextField from '../TextField';
 
@@ -43,7 +42,6 @@ export default function AddFriendForm() {
       placeholder="Add by username"
       hideLabel
       pill
-      maxFontSizeMultiplier={maxFontScales.pinned}
       icon={AtSign}
       hint={`Friends can add you as @${user.username}.`}
       autoCapitalize="none"

@@ -1,5 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
-import { formatCount, formatDay } from '../../utils/format';
+import { formatCount, formatDay, joinDetails } from '../../utils/format';
 import KindIcon from '../KindIcon';
 import ListRow from '../ListRow';
 
@@ -11,7 +11,7 @@ export default function PastCrawlRow({ crawl }) {
     <ListRow
       card
       title={crawl.title}
-      subtitle={[formatDay(crawl.startAt), stops].filter(Boolean).join(' · ')}
+      subtitle={joinDetails(formatDay(crawl.startAt), stops)}
       left={<KindIcon mode={crawl.mode} size={44} />}
       onPress={() => navigation.navigate('Results', { crawlId: crawl.id })}
     />

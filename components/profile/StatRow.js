@@ -21,7 +21,7 @@ export default function StatRow({ stats }) {
 }
 
 const styles = StyleSheet.create({
-  row: { flexDirection: 'row', gap: spacing.sm },
+  row: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.sm },
   // A long label widens its tile instead of wrapping.
   tile: { flexBasis: 'auto', minWidth: '20%' },
 });

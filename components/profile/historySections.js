@@ -3,7 +3,7 @@ import Heart from 'lucide-react-native/icons/heart';
 import MapPinCheck from 'lucide-react-native/icons/map-pin-check';
 import Route from 'lucide-react-native/icons/route';
 import { getBarKind } from '../../constants/barKinds';
-import { formatDateTime } from '../../utils/format';
+import { formatDateTime, joinDetails } from '../../utils/format';
 import KindIcon from '../KindIcon';
 import ListRow from '../ListRow';
 import PastCrawlRow from './PastCrawlRow';
@@ -19,10 +19,6 @@ function BarLink({ bar, subtitle }) {
       onPress={() => navigation.navigate('BarDetail', { barId: bar.id })}
     />
   );
-}
-
-function joinDetails(...details) {
-  return details.filter(Boolean).join(' · ');
 }
 
 /** The lists of the Profile tab. `emptyTab` is the tab that the empty state's action opens. */

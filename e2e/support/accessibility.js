@@ -108,7 +108,7 @@ function findAccessibilityProblems() {
 
   function checkWordBreaks(element) {
     const countLines = (range) => new Set([...range.getClientRects()].map(({ top }) => top)).size;
-    return findRanges(element, /[\p{Script=Latin}\d]+/gu)
+    return findRanges(element, /[\p{Script=Latin}\d'_@.]+/gu)
       .filter((word) => String(word).length <= MAX_UNBROKEN_WORD_LENGTH && countLines(word) > 1)
       .map((word) => `"${getLabel(element)}" wraps inside "${word}"`);
   }

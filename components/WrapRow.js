@@ -1,6 +1,6 @@
 import { StyleSheet, View } from 'react-native';
 
-import { spacing } from '../../styles';
+import { spacing } from '../styles';
 
 /** Lays chips or tags out in lines. */
 export default function WrapRow({ style, ...viewProps }) {

@@ -1,10 +1,10 @@
-import Chip from '../Chip';
+import Chip from './Chip';
 import WrapRow from './WrapRow';
 
 /** One choice among `options`, an object from value to `{ label, icon }`. */
-export default function ChoiceChips({ label, options, value, onChange }) {
+export default function ChoiceChips({ label, options, value, onChange, style }) {
   return (
-    <WrapRow role="radiogroup" aria-label={label}>
+    <WrapRow role="radiogroup" aria-label={label} style={style}>
       {Object.entries(options).map(([optionValue, option]) => (
         <Chip
           key={optionValue}
