@@ -7,7 +7,7 @@ const SEARCH_LABEL = 'Search a bar or place';
 async function openBarBySearch(phone, name) {
   await phone.tap(SEARCH_LABEL);
   await phone.fill(SEARCH_LABEL, name);
-  await phone.page.getByRole('dialog').getByText(name, { exact: true }).first().tap();
+  await phone.tapElement(phone.page.getByRole('dialog').getByText(name, { exact: true }).first());
   await phone.waitForRoute('BarDetail');
 }
 

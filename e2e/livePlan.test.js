@@ -14,7 +14,9 @@ async function listBarIds(user, crawl) {
 
 async function pickBar(phone, bar) {
   await phone.fill(/Search/, bar.name);
-  await phone.page.getByRole('dialog').getByRole('button', { name: bar.name }).first().tap();
+  await phone.tapElement(
+    phone.page.getByRole('dialog').getByRole('button', { name: bar.name }).first(),
+  );
   await phone.getControl(`Swap ${bar.name}`).waitFor();
 }
 

@@ -32,7 +32,7 @@ async function openCrawl(openApp, user) {
 async function tapAndConfirm(phone, name, question) {
   await phone.tap(name);
   const sheet = phone.page.getByRole('dialog').filter({ hasText: question });
-  await sheet.getByRole('button', { name }).tap();
+  await phone.tapElement(sheet.getByRole('button', { name }));
 }
 
 async function createInvitation() {

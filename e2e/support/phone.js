@@ -19,6 +19,22 @@ function createInitialStorage({ user, location, device, fontScale }) {
   };
 }
 
+/** Runs in the page. Resolves once every sheet has been on the screen and still for five frames. */
+async function waitForRestingSheets() {
+  const RESTING_FRAME_COUNT = 5;
+  for (let frameCount = 0, previousLayout; frameCount < RESTING_FRAME_COUNT;) {
+    const sheets = [...document.querySelectorAll('[role="dialog"]')];
+    const boxes = sheets.map((sheet) => sheet.getBoundingClientRect());
+    if (boxes.length === 0) break;
+    const layout = JSON.stringify(boxes);
+    const isOnScreen = boxes.every(({ bottom }) => Math.floor(bottom) <= window.innerHeight);
+    frameCount = isOnScreen && layout === previousLayout ? frameCount + 1 : 0;
+    previousLayout = layout;
+    await new Promise(requestAnimationFrame);
+  }
+  return true;
+}
+
 /** The app on an emulated phone. `page` is its Playwright page. */
 class Phone {
   /** Uncaught errors and the crash reporter's reports. */
@@ -49,7 +65,17 @@ class Phone {
   }
 
   tap(name) {
-    return this.getControl(name).tap();
+    return this.tapElement(this.getControl(name));
+  }
+
+  /**
+   * Playwright alone takes a sheet that is about to move for a stable one. The sheet then moves
+   * between the touch and the click, and the click lands on another control.
+   */
+  async tapElement(locator) {
+    await locator.waitFor();
+    await this.page.waitForFunction(waitForRestingSheets);
+    await locator.tap();
   }
 
   fill(label, text) {

@@ -27,7 +27,7 @@ async function renameCrawl(phone, title) {
 async function addStop(phone, name) {
   await phone.tap('Add stop');
   await phone.fill(/^Search/, name);
-  await phone.page.getByRole('dialog').getByRole('button', { name }).first().tap();
+  await phone.tapElement(phone.page.getByRole('dialog').getByRole('button', { name }).first());
   await phone.page.getByRole('dialog').waitFor({ state: 'hidden' });
 }
 
