@@ -3,6 +3,7 @@ import X from 'lucide-react-native/icons/x';
 import { useEffect, useRef } from 'react';
 import { Keyboard, StyleSheet, useWindowDimensions, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { MaxFontScaleContext } from '../context/MaxFontScaleContext';
 import { useRegisterSheet } from '../context/OpenSheetsContext';
 import useAndroidBack from '../hooks/useAndroidBack';
 import { colors, maxFontScales, radius, spacing } from '../styles';
@@ -43,28 +44,9 @@ function PresentedSheet({ title, subtitle, onClose, scroll = true, tall = !scrol
 
   const content = (
     <>
-      <View>
-        <View style={styles.titleRow}>
-          <Text
-            role="heading"
-            variant="heading"
-            maxFontSizeMultiplier={maxFontScales.pinned}
-            style={styles.title}
-          >
-            {title}
-          </Text>
-          <IconButton icon={X} label="Close" onPress={() => onClose()} />
-        </View>
-        {subtitle ? (
-          <Text
-            variant="small"
-            muted
-            maxFontSizeMultiplier={scroll ? maxFontScales.content : maxFontScales.pinned}
-          >
-            {subtitle}
-          </Text>
-        ) : null}
-      </View>
+      <MaxFontScaleContext value={scroll ? maxFontScales.content : maxFontScales.pinned}>
+        <SheetHeader title={title} subtitle={subtitle} onClose={onClose} />
+      </MaxFontScaleContext>
       {children}
     </>
   );
@@ -112,6 +94,24 @@ function PresentedSheet({ title, subtitle, onClose, scroll = true, tall = !scrol
         </View>
       )}
     </BottomSheetModal>
+  );
+}
+
+function SheetHeader({ title, subtitle, onClose }) {
+  return (
+    <View>
+      <View style={styles.titleRow}>
+        <Text role="heading" variant="heading" style={styles.title}>
+          {title}
+        </Text>
+        <IconButton icon={X} label="Close" onPress={() => onClose()} />
+      </View>
+      {subtitle ? (
+        <Text variant="small" muted>
+          {subtitle}
+        </Text>
+      ) : null}
+    </View>
   );
 }
 

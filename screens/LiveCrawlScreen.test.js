@@ -9,6 +9,7 @@ import { fakeMap } from '../test/fakeMap';
 import { ALEX, BARS, CRAWL_ID, createLiveState, getTimeFromNow, MIA } from '../test/playFixtures';
 import { renderScreen } from '../test/render';
 import { press, renderLiveCrawl } from '../test/renderLiveCrawl';
+import { setWindow, SMALL_WINDOW } from '../test/window';
 import * as liveSchedule from '../utils/liveSchedule';
 import LiveCrawlScreen from './LiveCrawlScreen';
 
@@ -113,6 +114,15 @@ describe('plain mode', () => {
 
     expect(screen.getByRole('button', { name: 'Leave crawl' })).toBeOnTheScreen();
     expect(screen.queryByText(/End crawl|Change the plan/)).toBeNull();
+  });
+
+  test('a short window gives the room of the stop track to the map', async () => {
+    await renderLiveCrawl(createLiveState({ reachedCount: 1 }));
+    expect(screen.getByLabelText('1 of 3 stops done')).toBeOnTheScreen();
+
+    setWindow(SMALL_WINDOW);
+
+    expect(screen.queryByLabelText('1 of 3 stops done')).toBeNull();
   });
 
   test('the camera button opens the album', async () => {

@@ -10,7 +10,8 @@ import { getInlineWidth } from './scoreColumns';
 import ScoreHeader from './ScoreHeader';
 import ScoreRow from './ScoreRow';
 
-const PREVIEW_COUNT = 8;
+// Few enough that the hole numbers stay in view with the last row.
+const PREVIEW_COUNTS = { inline: 8, stacked: 5 };
 
 /** The golf card, best first, with up to nine holes at a time. The user's row is always shown. */
 function Scorecard({ card, stops, usersById, userId, currentStopId, onPressPlayer }) {
@@ -60,7 +61,7 @@ function Scorecard({ card, stops, usersById, userId, currentStopId, onPressPlaye
         title="The card"
         subtitle={`Par ${card.totalPar}`}
         items={card.rows}
-        previewCount={PREVIEW_COUNT}
+        previewCount={isStacked ? PREVIEW_COUNTS.stacked : PREVIEW_COUNTS.inline}
         isPinned={(row) => row.userId === userId}
         getKey={(row) => row.userId}
         columnHeader={columnHeader}

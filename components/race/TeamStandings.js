@@ -12,8 +12,13 @@ import Tag from '../Tag';
 import Text from '../Text';
 import Touchable from '../Touchable';
 
+// A longer name does not fit beside the progress bar, so every name moves above its bar.
+const MAX_INLINE_NAME_LENGTH = 8;
+
 /** Every team's progress, leader first. */
 export default function TeamStandings({ live: { teams, stops, myTeam, winnerTeam }, onOpenTeam }) {
+  const { isLargeText } = useLargeTextLayout();
+  const isStacked = isLargeText || teams.some(({ name }) => name.length > MAX_INLINE_NAME_LENGTH);
   const rankedTeams = [...teams].sort(
     (a, b) => b.progress - a.progress || Date.parse(a.finishedAt) - Date.parse(b.finishedAt) || 0,
   );
@@ -26,6 +31,7 @@ export default function TeamStandings({ live: { teams, stops, myTeam, winnerTeam
           stopCount={stops.length}
           isMine={team === myTeam}
           isWinner={team === winnerTeam}
+          isStacked={isStacked}
           onPress={() => onOpenTeam(team.id)}
         />
       ))}
@@ -33,9 +39,8 @@ export default function TeamStandings({ live: { teams, stops, myTeam, winnerTeam
   );
 }
 
-function TeamRow({ team, stopCount, isMine, isWinner, onPress }) {
+function TeamRow({ team, stopCount, isMine, isWinner, isStacked, onPress }) {
   const isFrozen = useIsInFuture(team.frozenUntil);
-  const { isLargeText } = useLargeTextLayout();
   const progress = `${team.progress} of ${stopCount}`;
   const label = [
     team.name,
@@ -59,14 +64,14 @@ function TeamRow({ team, stopCount, isMine, isWinner, onPress }) {
   return (
     <Touchable
       aria-label={label.filter(Boolean).join(', ')}
-      style={[styles.row, isLargeText && styles.stackedRow]}
+      style={[styles.row, isStacked && styles.stackedRow]}
       onPress={onPress}
     >
       <Text
         variant="smallStrong"
         color={team.color}
-        numberOfLines={isLargeText ? 2 : 1}
-        style={isLargeText ? styles.stackedName : styles.name}
+        numberOfLines={isStacked ? 2 : 1}
+        style={isStacked ? styles.stackedName : styles.name}
       >
         {team.name}
       </Text>

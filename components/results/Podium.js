@@ -9,6 +9,8 @@ import AvatarStack from '../AvatarStack';
 import Text from '../Text';
 
 const HEIGHTS_BY_RANK = { 1: 116, 2: 88, 3: 68 };
+// On two lines, a longer word would break in the middle.
+const MAX_WRAPPED_WORD_LENGTH = 7;
 
 /** The best three of `standings`, with the first in the middle. Tied ranks are equally tall. */
 export default function Podium({ standings: [first, second, third] }) {
@@ -22,6 +24,7 @@ export default function Podium({ standings: [first, second, third] }) {
 }
 
 function Step({ name, rank, color, users, score, isWinner }) {
+  const canWrap = name.split(' ').every((word) => word.length <= MAX_WRAPPED_WORD_LENGTH);
   return (
     <Animated.View
       accessible
@@ -40,7 +43,7 @@ function Step({ name, rank, color, users, score, isWinner }) {
         variant="bodyStrong"
         color={color}
         align="center"
-        numberOfLines={1}
+        numberOfLines={canWrap ? 2 : 1}
         maxFontSizeMultiplier={1.3}
       >
         {name}

@@ -103,8 +103,6 @@ module.exports = {
     const { crawl, organiser, alex, sam, mia } = await createRace();
     const phone = await openLiveCrawl(openApp, alex, offsetNorth(crawl.bars[1], -50));
     await phone.capture('race');
-    await scrollTo(phone, 'Bats');
-    await phone.capture('race-standings');
     await captureSheet(phone, 'sabotage', /^Sabotage/);
     await captureSheet(phone, 'how-to-play', 'Crawl menu', 'How to play');
 
@@ -182,7 +180,7 @@ module.exports = {
       }),
     );
     const phone = await openLiveCrawl(openApp, alex, bars[11]);
-    await scrollTo(phone, 'Player 6');
+    await scrollTo(phone, 'Holes 1–9');
     await phone.capture('golf-18-holes');
     await captureSheet(phone, 'golf-all-players', 'See all 30');
     await captureSheet(phone, 'golf-end-30-players', 'Crawl menu', 'End crawl');
@@ -212,6 +210,8 @@ module.exports = {
     const phone = await openLiveCrawl(openApp, members[0], bars[6]);
     await scrollTo(phone, 'Clue for stop 8');
     await phone.capture('race-18-stops');
+    await scrollTo(phone, 'The Magnificent Wanderer');
+    await phone.capture('race-standings');
     await captureResults(phone, organiser, crawl, 'results-no-winner');
   },
 
