@@ -2,6 +2,7 @@ import House from 'lucide-react-native/icons/house';
 import { useState } from 'react';
 
 import { useAuth } from '../../context/AuthContext';
+import { useIsNarrowScreen } from '../../hooks/useIsNarrowScreen';
 import { useRollCall, useUpdateRollCall } from '../../hooks/useRollCall';
 import useToast from '../../hooks/useToast';
 import { colors } from '../../styles';
@@ -17,6 +18,7 @@ export default function HomeSafeRow({ crawlId }) {
   const { data: rollCall } = useRollCall(crawlId);
   const updateRollCall = useUpdateRollCall(crawlId);
   const { showError } = useToast();
+  const isNarrow = useIsNarrowScreen();
   const [isSheetVisible, setIsSheetVisible] = useState(false);
   if (!rollCall?.isOpen) return null;
 
@@ -33,7 +35,7 @@ export default function HomeSafeRow({ crawlId }) {
     <>
       <ListRow
         card
-        icon={House}
+        icon={isNarrow ? undefined : House}
         iconColor={colors.success}
         title="Home safe"
         subtitle={summary}

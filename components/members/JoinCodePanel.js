@@ -6,6 +6,7 @@ import { StyleSheet, View } from 'react-native';
 import QRCode from 'react-native-qrcode-svg';
 
 import { useServices } from '../../context/ServicesContext';
+import { useIsNarrowScreen } from '../../hooks/useIsNarrowScreen';
 import { useRenewJoinCode, useRevokeJoinCode } from '../../hooks/useMembers';
 import useToast from '../../hooks/useToast';
 import { colors, radius, spacing } from '../../styles';
@@ -20,6 +21,7 @@ const QR_CODE_SIZE = 148;
 export default function JoinCodePanel({ crawl }) {
   const { sharing, clipboard } = useServices();
   const { showToast, showError } = useToast();
+  const isNarrow = useIsNarrowScreen();
   const isOrganiser = crawl.myRole === 'organiser';
 
   if (!crawl.joinCode) {
@@ -69,8 +71,13 @@ export default function JoinCodePanel({ crawl }) {
         </View>
       </Card>
       <ButtonRow>
-        <Button label="Copy code" icon={Copy} variant="secondary" onPress={copyCode} />
-        <Button label="Share link" icon={Share} onPress={shareLink} />
+        <Button
+          label="Copy code"
+          icon={isNarrow ? undefined : Copy}
+          variant="secondary"
+          onPress={copyCode}
+        />
+        <Button label="Share link" icon={isNarrow ? undefined : Share} onPress={shareLink} />
       </ButtonRow>
       {isOrganiser && <RevokeCodeAction crawlId={crawl.id} />}
     </>

@@ -1,3 +1,4 @@
+import { useIsNarrowScreen } from '../../hooks/useIsNarrowScreen';
 import { colors } from '../../styles';
 import { formatCount, formatSignedNumber } from '../../utils/format';
 import { formatSearchText } from '../../utils/formatNames';
@@ -11,6 +12,7 @@ import Rank from './Rank';
 
 /** The players, best first, with the points that each earned. The user's row is always shown. */
 export default function PlayerList({ title, crawl, players, userId }) {
+  const unit = useIsNarrowScreen() ? '' : ' pts';
   return (
     <ListPreview
       title={title}
@@ -29,7 +31,9 @@ export default function PlayerList({ title, crawl, players, userId }) {
           }
           title={player.userId === userId ? 'You' : player.user.displayName}
           subtitle={describePlayer(crawl, player)}
-          right={<Tag label={`${formatSignedNumber(player.points)} pts`} color={colors.points} />}
+          right={
+            <Tag label={`${formatSignedNumber(player.points)}${unit}`} color={colors.points} />
+          }
         />
       )}
     />
