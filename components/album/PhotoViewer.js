@@ -8,7 +8,7 @@ import { ScrollView, StyleSheet, View } from 'react-native';
 import { useAlbum } from '../../hooks/usePhotos';
 import useToast from '../../hooks/useToast';
 import { colors, radius, spacing } from '../../styles';
-import { formatDateTime } from '../../utils/format';
+import { formatDateTime, joinDetails } from '../../utils/format';
 import Avatar from '../Avatar';
 import EmptyState from '../EmptyState';
 import ErrorState from '../ErrorState';
@@ -113,7 +113,7 @@ function PhotoDetails({ photo: { user, createdAt, stopName, caption, isHidden } 
             {user.displayName}
           </Text>
           <Text variant="small" muted>
-            {[formatDateTime(createdAt), stopName].filter(Boolean).join(' · ')}
+            {joinDetails(formatDateTime(createdAt), stopName)}
           </Text>
         </View>
       </View>

@@ -4,12 +4,19 @@ import { spacing } from '../../styles';
 import { formatRelativeTime } from '../../utils/format';
 import { formatSearchText } from '../../utils/formatNames';
 import Avatar from '../Avatar';
-import Chip from '../Chip';
+import ChoiceChips from '../ChoiceChips';
 import ListRow from '../ListRow';
 import ListSheet from '../ListSheet';
 import Tag from '../Tag';
 import Text from '../Text';
 import { ROLL_CALL_STATUSES } from './rollCallStatuses';
+
+const STATUS_OPTIONS = Object.fromEntries(
+  Object.entries(ROLL_CALL_STATUSES).map(([status, { actionLabel }]) => [
+    status,
+    { label: actionLabel },
+  ]),
+);
 
 export default function RollCallSheet({ entries, userId, myStatus, onChangeStatus, onClose }) {
   return (
@@ -25,23 +32,18 @@ export default function RollCallSheet({ entries, userId, myStatus, onChangeStatu
   );
 }
 
-function StatusPicker({ status: selectedStatus, onChange }) {
+function StatusPicker({ status, onChange }) {
   return (
     <View style={styles.picker}>
       <Text variant="small" muted>
         No location is shared, and the list clears after a day.
       </Text>
-      <View role="radiogroup" aria-label="Your status" style={styles.choices}>
-        {Object.entries(ROLL_CALL_STATUSES).map(([status, { actionLabel }]) => (
-          <Chip
-            key={status}
-            role="radio"
-            label={actionLabel}
-            selected={status === selectedStatus}
-            onPress={() => onChange(status)}
-          />
-        ))}
-      </View>
+      <ChoiceChips
+        label="Your status"
+        options={STATUS_OPTIONS}
+        value={status}
+        onChange={onChange}
+      />
     </View>
   );
 }
@@ -60,5 +62,4 @@ function EntryRow({ entry: { user, status, updatedAt }, isOwn }) {
 
 const styles = StyleSheet.create({
   picker: { gap: spacing.sm },
-  choices: { flexDirection: 'row', flexWrap: 'wrap', columnGap: spacing.sm },
 });

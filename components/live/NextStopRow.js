@@ -3,6 +3,7 @@ import Footprints from 'lucide-react-native/icons/footprints';
 
 import { useServerTime } from '../../hooks/useServerTime';
 import { colors } from '../../styles';
+import { joinDetails } from '../../utils/format';
 import { formatDeparture, formatWalk } from '../../utils/liveSchedule';
 import ListRow from '../ListRow';
 
@@ -13,14 +14,17 @@ export default function NextStopRow({ live: { crawl, nextStop, leaveAt } }) {
   if (!nextStop) return null;
 
   const { bar, leg } = nextStop;
-  const details = [leaveAt && formatDeparture(leaveAt, now, bar.timeZone), leg && formatWalk(leg)];
+  const details = joinDetails(
+    leaveAt && formatDeparture(leaveAt, now, bar.timeZone),
+    leg && formatWalk(leg),
+  );
   return (
     <ListRow
       card
       icon={Footprints}
       iconColor={colors.textAccent}
       title={`${nextStop.order === 1 ? 'Meet at' : 'Next:'} ${bar.name}`}
-      subtitle={details.filter(Boolean).join(' · ') || bar.address}
+      subtitle={details || bar.address}
       subtitleColor={Date.parse(leaveAt) <= now ? colors.warning : colors.textMuted}
       onPress={() => navigation.navigate('LiveMap', { crawlId: crawl.id })}
     />

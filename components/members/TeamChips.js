@@ -4,11 +4,12 @@ import { colors, getTint, radius, sizes, spacing, teamColors } from '../../style
 import { playSelectionHaptic } from '../../utils/haptics';
 import Text from '../Text';
 import Touchable from '../Touchable';
+import WrapRow from '../WrapRow';
 
 /** Chooses at most one of `teams`. Tapping the chosen one calls `onChange(undefined)`. */
 export default function TeamChips({ teams, teamId, playerName, disabled, onChange }) {
   return (
-    <View style={styles.chips}>
+    <WrapRow>
       {teams.map((team) => {
         const isSelected = team.id === teamId;
         const color = teamColors[team.color];
@@ -33,12 +34,11 @@ export default function TeamChips({ teams, teamId, playerName, disabled, onChang
           </Touchable>
         );
       })}
-    </View>
+    </WrapRow>
   );
 }
 
 const styles = StyleSheet.create({
-  chips: { flexDirection: 'row', flexWrap: 'wrap', columnGap: spacing.sm },
   target: { minHeight: sizes.touchTarget, maxWidth: '100%', justifyContent: 'center' },
   chip: {
     minHeight: 36,

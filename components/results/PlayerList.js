@@ -1,6 +1,6 @@
 import { useIsNarrowScreen } from '../../hooks/useIsNarrowScreen';
 import { colors } from '../../styles';
-import { formatCount, formatSignedNumber } from '../../utils/format';
+import { formatCount, formatSignedNumber, joinDetails } from '../../utils/format';
 import { formatSearchText } from '../../utils/formatNames';
 import { formatGolfResult } from '../../utils/golf';
 import { findTeam } from '../../utils/liveView';
@@ -42,11 +42,9 @@ export default function PlayerList({ title, crawl, players, userId }) {
 
 function describePlayer(crawl, { golfScore, teamId, checkInCount, challengeCount }) {
   if (crawl.mode === 'golf') return formatGolfResult(golfScore);
-  return [
+  return joinDetails(
     findTeam(crawl.teams, teamId)?.name,
     formatCount(checkInCount, 'check-in'),
     challengeCount > 0 && formatCount(challengeCount, 'challenge'),
-  ]
-    .filter(Boolean)
-    .join(' · ');
+  );
 }

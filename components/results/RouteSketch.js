@@ -46,6 +46,7 @@ export default function RouteSketch({ stops, height }) {
   };
   const numberedStops =
     visibleStops.length > MAX_BADGE_COUNT ? [visibleStops[0], visibleStops.at(-1)] : visibleStops;
+  const dottedStops = visibleStops.filter((stop) => !numberedStops.includes(stop));
   const stopPoints = numberedStops.map(({ bar }) => projectToCanvas(bar));
   const badgeCenters = layOutBadges(stopPoints, BADGE_SIZE + BADGE_GAP, size);
 
@@ -72,7 +73,7 @@ export default function RouteSketch({ stops, height }) {
                 stroke={colors.textMuted}
               />
             ))}
-            {visibleStops.map(({ id, bar }) => {
+            {dottedStops.map(({ id, bar }) => {
               const { x, y } = projectToCanvas(bar);
               return (
                 <Circle

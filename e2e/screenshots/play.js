@@ -10,7 +10,6 @@ const {
 } = require('../support/play');
 
 const CONFETTI_DURATION_MS = 1600;
-const SHEET_ANIMATION_MS = 1000;
 const LONG_TITLE = 'The extremely long annual midwinter championship of Helsinki';
 const LONG_NAMES = ['Maximiliana Wolfeschlegelsteinhausen', '山田 さくら', 'عبد الرحمن'];
 const CHALLENGE = { challengeText: 'Group photo with the bartender' };
@@ -22,11 +21,7 @@ async function scrollTo(phone, text) {
 }
 
 async function captureSheet(phone, name, ...controls) {
-  for (const control of controls) {
-    await phone.tap(control);
-    // A sheet does not scroll until it has opened, and the next control may be below the fold.
-    await phone.page.waitForTimeout(SHEET_ANIMATION_MS);
-  }
+  for (const control of controls) await phone.tap(control);
   await phone.capture(name);
   await phone.tap('Close');
   await phone.page.getByRole('dialog').waitFor({ state: 'detached' });
