@@ -18,6 +18,7 @@ import Screen from '../components/Screen';
 import SegmentedControl from '../components/SegmentedControl';
 import { useCrawlSections } from '../hooks/useCrawlSections';
 import { useIsNarrowScreen } from '../hooks/useIsNarrowScreen';
+import { useLargeTextLayout } from '../hooks/useLargeTextLayout';
 import { getCrawlRoute } from '../navigation/crawlRoute';
 
 const SECTION_OPTIONS = [
@@ -47,7 +48,9 @@ const EMPTY_STATES = {
 export default function CrawlsScreen({ navigation }) {
   const [section, setSection] = useState('upcoming');
   const { liveCrawls, query, crawls, refetch } = useCrawlSections(section);
-  const isNarrowScreen = useIsNarrowScreen();
+  const { isLargeText } = useLargeTextLayout();
+  // Under large text the buttons stack, so each has room for its whole label.
+  const hasShortLabel = useIsNarrowScreen() && !isLargeText;
   const openCrawl = (crawl) => navigation.navigate(...getCrawlRoute(crawl));
   const openJoin = () => navigation.navigate('JoinCrawl');
 
@@ -75,7 +78,7 @@ export default function CrawlsScreen({ navigation }) {
             ))}
             <ButtonRow>
               <Button
-                label={isNarrowScreen ? 'New' : 'New crawl'}
+                label={hasShortLabel ? 'New' : 'New crawl'}
                 aria-label="New crawl"
                 icon={Plus}
                 variant="secondary"

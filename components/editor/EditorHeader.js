@@ -20,7 +20,8 @@ const ONE_LINE_TITLE_LENGTH = 17;
 /** The header, whose title is edited in place. `onOpenMenu` is absent until the first save. */
 export default function EditorHeader({ title, onChangeTitle, isInviting, onInvite, onOpenMenu }) {
   const [isRenaming, setIsRenaming] = useState(false);
-  const isTitleSmall = useIsNarrowScreen() || title.length > ONE_LINE_TITLE_LENGTH;
+  const isTitleLong = title.length > ONE_LINE_TITLE_LENGTH;
+  const isTitleSmall = useIsNarrowScreen() || isTitleLong;
   const { isLargeText } = useLargeTextLayout();
   const isBlank = !title.trim();
 
@@ -71,7 +72,7 @@ export default function EditorHeader({ title, onChangeTitle, isInviting, onInvit
         >
           {isBlank ? 'Name your crawl' : title}
         </Text>
-        {!isLargeText && (
+        {!(isLargeText && isTitleLong) && (
           <View>
             <Pencil size={14} color={colors.textMuted} />
           </View>

@@ -117,8 +117,15 @@ module.exports = {
     const phone = await openApp({ user: await createUser() });
     await phone.navigate('CrawlEditor', {});
     await phone.tap(/^Add (a )?stop/);
-    await phone.getControl(/\d+ min$/).waitFor();
+    await phone.page
+      .getByRole('dialog')
+      .getByRole('button', { name: /\d m\b/ })
+      .first()
+      .waitFor();
     await phone.capture('picker');
+    await phone.page.mouse.move(160, 400);
+    await phone.page.mouse.wheel(0, 4000);
+    await phone.capture('picker-scrolled');
     await phone.fill('Search a bar or place', 'zzzzqq');
     await phone.waitForText('Nothing by that name');
     await phone.capture('picker-no-results');
