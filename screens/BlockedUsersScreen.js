@@ -44,7 +44,7 @@ export default function BlockedUsersScreen() {
               <Button
                 label="Unblock"
                 aria-label={`Unblock ${user.displayName}`}
-                variant="secondary"
+                variant="text"
                 compact
                 loading={unblockUser.isPending && unblockUser.variables === user.id}
                 onPress={() => unblock(user)}
