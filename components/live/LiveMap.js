@@ -1,9 +1,13 @@
+import { useContext } from 'react';
+
 import { useLivePositions } from '../../hooks/useLiveCrawl';
 import { usePosition } from '../../hooks/usePosition';
 import { useServerTime } from '../../hooks/useServerTime';
 import { formatRelativeTime } from '../../utils/format';
 import { getStopStatus } from '../../utils/liveView';
+import { getZoom, groupOverlappingPoints } from '../../utils/mapClusters';
 import AvatarMarker from '../map/AvatarMarker';
+import { MapContext } from '../map/MapContext';
 import RouteMap from '../map/RouteMap';
 import UserDot from '../map/UserDot';
 
@@ -25,20 +29,28 @@ export default function LiveMap({ live, ...canvasProps }) {
   );
 }
 
+/** Friends who stand together share a pin, which states the age of its oldest position. */
 function FriendMarkers({ crawlId, usersById }) {
+  const { visibleRegion, size } = useContext(MapContext);
   const { data: positions = [] } = useLivePositions(crawlId);
   const now = useServerTime(AGE_INTERVAL_MS);
-  return positions
-    .filter(({ userId }) => usersById[userId])
-    .map(({ userId, lat, lon, unixTime }) => (
-      <AvatarMarker
-        key={userId}
-        point={{ lat, lon }}
-        user={usersById[userId]}
-        ageLabel={formatRelativeTime(unixTime * 1000, now)}
-        isStale={now - unixTime * 1000 > STALE_AGE_MS}
-      />
-    ));
+  const memberPositions = positions.filter(({ userId }) => usersById[userId]);
+
+  return groupOverlappingPoints(memberPositions, getZoom(visibleRegion, size.width)).map(
+    (group) => {
+      const [{ userId, lat, lon }] = group;
+      const oldestTime = Math.min(...group.map(({ unixTime }) => unixTime)) * 1000;
+      return (
+        <AvatarMarker
+          key={userId}
+          point={{ lat, lon }}
+          users={group.map((position) => usersById[position.userId])}
+          ageLabel={formatRelativeTime(oldestTime, now)}
+          isStale={now - oldestTime > STALE_AGE_MS}
+        />
+      );
+    },
+  );
 }
 
 function OwnMarker() {

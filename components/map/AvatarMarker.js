@@ -2,22 +2,25 @@ import { StyleSheet, Text, View } from 'react-native';
 
 import { useServices } from '../../context/ServicesContext';
 import { colors, radius, spacing, typography } from '../../styles';
-import Avatar from '../Avatar';
+import { formatNames } from '../../utils/formatNames';
+import AvatarStack from '../AvatarStack';
 import { MARKER_LAYERS } from './markerLayers';
 import { memoByValue } from './memoByValue';
 
-const AVATAR_SIZE = 26;
+const AVATAR_SIZE = 30;
+const MAX_AVATAR_COUNT = 3;
 const PIN_HEIGHT = 62;
 
-/** A pin that stands on `point`, so that it stays visible above a stop at the same position. */
-function AvatarMarker({ point, user, ageLabel, isStale = false }) {
+/** A pin of `users` that stands on `point`, so that it shows above a stop at the same position. */
+function AvatarMarker({ point, users, ageLabel, isStale = false }) {
   const { Marker } = useServices().map;
+  const names = users.map((user) => user.displayName);
   return (
     <Marker
       point={point}
-      appearanceKey={[user.displayName, user.avatarUrl, ageLabel, isStale].join()}
+      appearanceKey={[names, users.map((user) => user.avatarUrl), ageLabel, isStale].join()}
       zIndex={MARKER_LAYERS.avatar}
-      accessibilityLabel={[user.displayName, ageLabel].filter(Boolean).join(', ')}
+      accessibilityLabel={[formatNames(names), ageLabel].filter(Boolean).join(', ')}
     >
       <View collapsable={false} style={styles.marker}>
         {ageLabel ? (
@@ -26,9 +29,12 @@ function AvatarMarker({ point, user, ageLabel, isStale = false }) {
           </Text>
         ) : null}
         <View style={[styles.pin, isStale && styles.stale]}>
-          <View style={styles.ring}>
-            <Avatar user={user} size={AVATAR_SIZE} />
-          </View>
+          <AvatarStack
+            users={users}
+            max={MAX_AVATAR_COUNT}
+            size={AVATAR_SIZE}
+            borderColor={colors.text}
+          />
           <View style={styles.stem} />
         </View>
       </View>
@@ -41,7 +47,7 @@ export default memoByValue(AvatarMarker);
 const styles = StyleSheet.create({
   // A marker is anchored at its centre, so the lower half is empty.
   marker: {
-    width: 88,
+    width: 120,
     height: 2 * PIN_HEIGHT,
     alignItems: 'center',
     justifyContent: 'flex-end',
@@ -49,7 +55,6 @@ const styles = StyleSheet.create({
     paddingBottom: PIN_HEIGHT,
   },
   pin: { alignItems: 'center' },
-  ring: { padding: 2, borderRadius: radius.pill, backgroundColor: colors.text },
   stem: { width: 2, height: 12, backgroundColor: colors.text },
   stale: { opacity: 0.55 },
   label: {

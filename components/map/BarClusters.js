@@ -5,7 +5,7 @@ import {
   getExpansionRegion,
   getZoom,
   queryClusters,
-} from '../../utils/barClusters';
+} from '../../utils/mapClusters';
 import BarPin from './BarPin';
 import ClusterMarker from './ClusterMarker';
 import { MapContext } from './MapContext';

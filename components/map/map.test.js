@@ -98,7 +98,7 @@ describe('RouteMap', () => {
     const poll = { stops: BARS.map((bar) => ({ bar })), route: { geometry: GEOMETRY } };
     const buildMap = () => (
       <RouteMap {...clone(poll)}>
-        <AvatarMarker point={clone(BARS[0])} user={{ displayName: 'Mia', avatarColor: 1 }} />
+        <AvatarMarker point={clone(BARS[0])} users={[{ displayName: 'Mia', avatarColor: 1 }]} />
       </RouteMap>
     );
     await renderMap(buildMap(), { services: { map } });

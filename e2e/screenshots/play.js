@@ -57,9 +57,11 @@ module.exports = {
     const [alex, mia, jon] = await createUsers('Alex', 'Mia', 'Jon');
     const bars = await listAlwaysUsableBars(alex, 5);
     const crawl = await createCrawl(alex, { bars, stops: [{}, CHALLENGE], members: [mia, jon] });
-    await createFriendship(alex, mia);
-    await mia.api.patch('/me', { shareLocation: true });
-    await mia.api.put(`/crawls/${crawl.id}/position`, offsetNorth(bars[2], 90));
+    for (const friend of [mia, jon]) {
+      await createFriendship(alex, friend);
+      await friend.api.patch('/me', { shareLocation: true });
+      await friend.api.put(`/crawls/${crawl.id}/position`, offsetNorth(bars[1], 90));
+    }
     const phone = await openLiveCrawl(openApp, alex, offsetNorth(bars[0], 30));
     await phone.capture('plain-start');
 
