@@ -5,9 +5,11 @@ import { getBounds, getRegionContaining } from './geo.js';
 
 const TILE_SIZE = 256;
 const CLUSTER_RADIUS = 52;
+const CELL_SIZE = 18;
 const MAX_CLUSTER_ZOOM = 18;
 const ZOOM_STEP = 0.25;
 const OVERSCAN_FACTOR = 1.5;
+const EXPANSION_FACTOR = 1.5;
 const MIN_EXPANSION_RADIUS_M = 20;
 const WORLD_BOUNDS = [-180, -90, 180, 90];
 
@@ -17,64 +19,57 @@ export function getZoom(region, width) {
   return Math.max(0, Math.round(zoom / ZOOM_STEP) * ZOOM_STEP);
 }
 
-/** Clusters `points` for `zoom` alone. Building every level at once takes longer than a frame. */
-export function createClusterIndex(points, zoom) {
-  const level = Math.min(Math.floor(zoom), MAX_CLUSTER_ZOOM);
-  // Supercluster has whole levels only, so the radius makes up for the fraction.
-  const radius = CLUSTER_RADIUS * 2 ** (level - zoom);
-  const options = { extent: TILE_SIZE, radius, minZoom: level, maxZoom: level };
-  return new Supercluster(options).load(
-    points.map((point) => ({
-      type: 'Feature',
-      properties: { point },
-      geometry: { type: 'Point', coordinates: [point.lon, point.lat] },
-    })),
+/** Returns the `points` in and just around `region`. */
+export function filterVisiblePoints(points, region) {
+  const { minLat, minLon, maxLat, maxLon } = getBounds(scaleRegion(region, OVERSCAN_FACTOR));
+  // The remainder wraps a longitude across the 180th meridian.
+  return points.filter(
+    ({ lat, lon }) =>
+      lat >= minLat && lat <= maxLat && (lon - minLon + 720) % 360 <= maxLon - minLon,
   );
 }
 
-/**
- * Returns the single `bars` and the `clusters` in and just around `region`. A cluster has the `kind`
- * of its first bar.
- */
-export function queryClusters(index, region, zoom) {
-  const { minLon, minLat, maxLon, maxLat } = getBounds({
-    ...region,
-    latDelta: region.latDelta * OVERSCAN_FACTOR,
-    lonDelta: region.lonDelta * OVERSCAN_FACTOR,
+/** Returns `{ lat, lon, points }` for each group of `points` whose markers would overlap at `zoom`. */
+export function clusterPoints(points, zoom) {
+  const level = Math.min(Math.floor(zoom), MAX_CLUSTER_ZOOM);
+  // Supercluster has whole levels only, so the radius makes up for the fraction.
+  const radius = CLUSTER_RADIUS * 2 ** (level - zoom);
+  const index = new Supercluster({ extent: TILE_SIZE, radius, minZoom: level, maxZoom: level });
+  index.load(
+    groupByCell(points, zoom).map((cell) => ({
+      type: 'Feature',
+      properties: { cell },
+      geometry: { type: 'Point', coordinates: [cell[0].lon, cell[0].lat] },
+    })),
+  );
+  return index.getClusters(WORLD_BOUNDS, level).map((feature) => {
+    const { cluster: isCluster, cluster_id: clusterId } = feature.properties;
+    const leaves = isCluster ? index.getLeaves(clusterId, Infinity) : [feature];
+    const [lon, lat] = feature.geometry.coordinates;
+    return { lat, lon, points: leaves.flatMap(({ properties }) => properties.cell) };
   });
-  const features = index.getClusters([minLon, minLat, maxLon, maxLat], zoom);
-  return {
-    bars: features
-      .filter(({ properties }) => !properties.cluster)
-      .map(({ properties }) => properties.point),
-    clusters: features
-      .filter(({ properties }) => properties.cluster)
-      .map(({ properties, geometry }) => ({
-        id: properties.cluster_id,
-        barCount: properties.point_count,
-        kind: index.getLeaves(properties.cluster_id, 1)[0].properties.point.kind,
-        lon: geometry.coordinates[0],
-        lat: geometry.coordinates[1],
-      })),
-  };
 }
 
-/** Returns `points` in groups whose markers would overlap at `zoom`. */
-export function groupOverlappingPoints(points, zoom) {
-  const index = createClusterIndex(points, zoom);
-  return index
-    .getClusters(WORLD_BOUNDS, Math.min(zoom, MAX_CLUSTER_ZOOM))
-    .map(({ properties }) =>
-      properties.cluster ? listClusterPoints(index, properties.cluster_id) : [properties.point],
-    );
+/**
+ * Points in one small cell overlap anyway. Indexing cells in their place keeps thousands of points
+ * within a frame on Hermes, which has no JIT compiler.
+ */
+function groupByCell(points, zoom) {
+  const cellsPerDegree = (TILE_SIZE * 2 ** zoom) / 360 / CELL_SIZE;
+  const cells = new Map();
+  for (const point of points) {
+    const key = `${Math.floor(point.lat * cellsPerDegree)},${Math.floor(point.lon * cellsPerDegree)}`;
+    if (cells.has(key)) cells.get(key).push(point);
+    else cells.set(key, [point]);
+  }
+  return [...cells.values()];
 }
 
-function listClusterPoints(index, clusterId) {
-  return index.getLeaves(clusterId, Infinity).map(({ properties }) => properties.point);
+/** Returns a region that holds `points` with a margin, close enough to separate them. */
+export function getExpansionRegion(points) {
+  return scaleRegion(getRegionContaining(points, MIN_EXPANSION_RADIUS_M), EXPANSION_FACTOR);
 }
 
-/** Returns a region that holds the cluster's bars with a margin, close enough to separate them. */
-export function getExpansionRegion(index, clusterId) {
-  const region = getRegionContaining(listClusterPoints(index, clusterId), MIN_EXPANSION_RADIUS_M);
-  return { ...region, latDelta: region.latDelta * 1.5, lonDelta: region.lonDelta * 1.5 };
+function scaleRegion(region, factor) {
+  return { ...region, latDelta: region.latDelta * factor, lonDelta: region.lonDelta * factor };
 }

@@ -5,7 +5,7 @@ import { usePosition } from '../../hooks/usePosition';
 import { useServerTime } from '../../hooks/useServerTime';
 import { formatRelativeTime } from '../../utils/format';
 import { getStopStatus } from '../../utils/liveView';
-import { getZoom, groupOverlappingPoints } from '../../utils/mapClusters';
+import { clusterPoints, getZoom } from '../../utils/mapClusters';
 import AvatarMarker from '../map/AvatarMarker';
 import { MapContext } from '../map/MapContext';
 import RouteMap from '../map/RouteMap';
@@ -35,22 +35,20 @@ function FriendMarkers({ crawlId, usersById }) {
   const { data: positions = [] } = useLivePositions(crawlId);
   const now = useServerTime(AGE_INTERVAL_MS);
   const memberPositions = positions.filter(({ userId }) => usersById[userId]);
+  const clusters = clusterPoints(memberPositions, getZoom(visibleRegion, size.width));
 
-  return groupOverlappingPoints(memberPositions, getZoom(visibleRegion, size.width)).map(
-    (group) => {
-      const [{ userId, lat, lon }] = group;
-      const oldestTime = Math.min(...group.map(({ unixTime }) => unixTime)) * 1000;
-      return (
-        <AvatarMarker
-          key={userId}
-          point={{ lat, lon }}
-          users={group.map((position) => usersById[position.userId])}
-          ageLabel={formatRelativeTime(oldestTime, now)}
-          isStale={now - oldestTime > STALE_AGE_MS}
-        />
-      );
-    },
-  );
+  return clusters.map(({ lat, lon, points }) => {
+    const oldestTime = Math.min(...points.map(({ unixTime }) => unixTime)) * 1000;
+    return (
+      <AvatarMarker
+        key={points[0].userId}
+        point={{ lat, lon }}
+        users={points.map(({ userId }) => usersById[userId])}
+        ageLabel={formatRelativeTime(oldestTime, now)}
+        isStale={now - oldestTime > STALE_AGE_MS}
+      />
+    );
+  });
 }
 
 function OwnMarker() {

@@ -1,10 +1,10 @@
 import { memo, useCallback, useContext, useMemo } from 'react';
 
 import {
-  createClusterIndex,
+  clusterPoints,
+  filterVisiblePoints,
   getExpansionRegion,
   getZoom,
-  queryClusters,
 } from '../../utils/mapClusters';
 import BarPin from './BarPin';
 import ClusterMarker from './ClusterMarker';
@@ -13,25 +13,25 @@ import { MapContext } from './MapContext';
 /** Draws `bars` as pins, merging those that would overlap into a count that zooms in on a tap. */
 function BarClusters({ bars, onPressBar }) {
   const { visibleRegion, size, focusRegion } = useContext(MapContext);
-  const zoom = getZoom(visibleRegion, size.width);
-  const index = useMemo(() => createClusterIndex(bars, zoom), [bars, zoom]);
-  const visible = queryClusters(index, visibleRegion, zoom);
+  const clusters = useMemo(
+    () =>
+      clusterPoints(filterVisiblePoints(bars, visibleRegion), getZoom(visibleRegion, size.width)),
+    [bars, visibleRegion, size.width],
+  );
 
   const expandCluster = useCallback(
-    (cluster) => focusRegion(getExpansionRegion(index, cluster.id)),
-    [index, focusRegion],
+    (cluster) => focusRegion(getExpansionRegion(cluster.points)),
+    [focusRegion],
   );
 
-  return (
-    <>
-      {visible.clusters.map((cluster) => (
-        <ClusterMarker key={cluster.id} cluster={cluster} onPress={expandCluster} />
-      ))}
-      {visible.bars.map((bar) => (
-        <BarPin key={bar.id} bar={bar} onPress={onPressBar} />
-      ))}
-    </>
-  );
+  return clusters.map((cluster) => {
+    const [firstBar] = cluster.points;
+    return cluster.points.length > 1 ? (
+      <ClusterMarker key={firstBar.id} cluster={cluster} onPress={expandCluster} />
+    ) : (
+      <BarPin key={firstBar.id} bar={firstBar} onPress={onPressBar} />
+    );
+  });
 }
 
 export default memo(BarClusters);

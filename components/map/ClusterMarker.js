@@ -13,18 +13,19 @@ const MAX_BADGED_BAR_COUNT = 3;
 /** A count of bars. A few neighbours keep the pin of one of them, with the count as a badge. */
 function ClusterMarker({ cluster, onPress }) {
   const { Marker } = useServices().map;
-  const label = String(cluster.barCount);
+  const [{ kind }] = cluster.points;
+  const label = String(cluster.points.length);
   return (
     <Marker
       point={cluster}
-      appearanceKey={`${label}:${cluster.kind}`}
+      appearanceKey={`${label}:${kind}`}
       zIndex={MARKER_LAYERS.cluster}
       accessibilityLabel={`${label} bars, zoom in`}
       onPress={() => onPress(cluster)}
     >
-      {cluster.barCount <= MAX_BADGED_BAR_COUNT ? (
+      {cluster.points.length <= MAX_BADGED_BAR_COUNT ? (
         <View collapsable={false}>
-          <KindDisc kind={cluster.kind} />
+          <KindDisc kind={kind} />
           <View style={styles.badge}>
             <Text variant="captionStrong" allowFontScaling={false} style={styles.count}>
               {label}
