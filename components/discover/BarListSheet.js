@@ -151,6 +151,7 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     gap: spacing.md,
     paddingTop: spacing.xs,
+    paddingBottom: spacing.sm,
     paddingHorizontal: spacing.gutter,
   },
   title: { flex: 1, minHeight: sizes.touchTarget, justifyContent: 'center' },
