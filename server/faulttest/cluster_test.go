@@ -30,7 +30,7 @@ func startCluster(t *testing.T) *cluster {
 	directory, err := os.MkdirTemp("", "hopline-postgresql-")
 	require.NoError(t, err)
 	t.Cleanup(func() { require.NoError(t, os.RemoveAll(directory)) })
-	c := &cluster{t: t, directory: directory, port: servicetest.FindFreePorts(t, 1)[0]}
+	c := &cluster{t: t, directory: directory, port: servicetest.ReservePorts(t, 1)[0]}
 	// PostgreSQL refuses to run as root.
 	if os.Geteuid() == 0 {
 		c.credential = getCredential(t, "nobody")

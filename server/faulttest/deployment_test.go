@@ -83,7 +83,7 @@ type replica struct {
 
 // launchReplica starts a replica without waiting for it.
 func (d *deployment) launchReplica() *replica {
-	ports := servicetest.FindFreePorts(d.t, 2)
+	ports := servicetest.ReservePorts(d.t, 2)
 	baseURL := "http://127.0.0.1:" + ports[0]
 	command := d.newCommand("serve")
 	command.Env = append(command.Env,

@@ -2,9 +2,7 @@
 package servicetest
 
 import (
-	"net"
 	"os/exec"
-	"strconv"
 	"testing"
 	"time"
 
@@ -52,23 +50,4 @@ func (p *Process) Stop() {
 	_ = p.command.Process.Kill()
 	_ = p.command.Wait()
 	p.command = nil
-}
-
-// FindFreePorts returns count distinct loopback ports that are not in use.
-func FindFreePorts(t testing.TB, count int) []string {
-	t.Helper()
-	ports := make([]string, count)
-	for index := range ports {
-		listener, err := net.Listen("tcp", "127.0.0.1:0")
-		require.NoError(t, err)
-		defer listener.Close()
-		ports[index] = strconv.Itoa(listener.Addr().(*net.TCPAddr).Port)
-	}
-	return ports
-}
-
-// IsListening reports whether the loopback port accepts a connection.
-func IsListening(port string) bool {
-	connection, err := net.Dial("tcp", "127.0.0.1:"+port)
-	return err == nil && connection.Close() == nil
 }

@@ -11,7 +11,7 @@ type Redis struct {
 // StartRedis runs redis-server on a free port.
 func StartRedis(t testing.TB) Redis {
 	t.Helper()
-	port := FindFreePorts(t, 1)[0]
+	port := ReservePorts(t, 1)[0]
 	process := StartProcess(t, func() bool { return IsListening(port) },
 		"redis-server", "--bind", "127.0.0.1", "--port", port, "--save", "", "--dir", t.TempDir())
 	return Redis{Process: process, URL: "redis://127.0.0.1:" + port}

@@ -33,7 +33,7 @@ func StartS3(t testing.TB) S3 {
 	directory := t.TempDir()
 	identitiesPath := filepath.Join(directory, "identities.json")
 	require.NoError(t, os.WriteFile(identitiesPath, []byte(s3Identities), 0o600))
-	ports := FindFreePorts(t, 8)
+	ports := ReservePorts(t, 8)
 	settings := config.S3{
 		Endpoint: "http://127.0.0.1:" + ports[0], Region: "us-east-1", Bucket: "hopline",
 		AccessKeyID: "test-access-key", SecretAccessKey: "test-secret-key",

@@ -30,7 +30,7 @@ type SMTP struct {
 // StartSMTP listens on a free port, without TLS or authentication.
 func StartSMTP(t testing.TB) *SMTP {
 	t.Helper()
-	port, err := strconv.Atoi(FindFreePorts(t, 1)[0])
+	port, err := strconv.Atoi(ReservePorts(t, 1)[0])
 	require.NoError(t, err)
 	server := &SMTP{t: t, Settings: config.SMTP{Host: "127.0.0.1", Port: port, Security: "none", From: "Hopline <hello@hopline.example>"}}
 	t.Cleanup(server.Stop)
