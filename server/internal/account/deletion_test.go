@@ -7,7 +7,6 @@ import (
 	"github.com/google/uuid"
 	"github.com/stretchr/testify/assert"
 	"github.com/stretchr/testify/require"
-	"gorm.io/gorm"
 
 	"hopline/internal/openapi"
 	"hopline/internal/servertest"
@@ -125,7 +124,7 @@ func TestDeletionDoesNotDeadlockWithTheUsersOwnCheckIn(t *testing.T) {
 	mia := server.SignIn("mia")
 	crawl := server.StartCrawl(openapi.CrawlModePlain, server.SignIn("alex"), mia)
 
-	responses := server.SendDuringTransaction(gorm.Expr("SELECT FROM crawls FOR NO KEY UPDATE"),
+	responses := server.SendDuringTransaction("SELECT FROM crawls FOR NO KEY UPDATE",
 		func() servertest.Response { return mia.Delete("/me") },
 		func() servertest.Response {
 			return mia.WithIdempotencyKey(uuid.NewString()).Post("/check-ins", servertest.NewCheckInInput(crawl.Bars[0]))

@@ -8,7 +8,6 @@ import (
 
 	"github.com/google/uuid"
 	"github.com/stretchr/testify/assert"
-	"gorm.io/gorm"
 
 	"hopline/internal/openapi"
 	"hopline/internal/servertest"
@@ -101,7 +100,7 @@ func TestPositionIsRefusedWhenItsPermissionEndsDuringTheRequest(t *testing.T) {
 			crawl := server.StartCrawl(openapi.CrawlModePlain, alex)
 			setSharing(alex, true)
 
-			server.SendDuringTransaction(gorm.Expr(statement), func() servertest.Response { return sendPosition(crawl, alex) })
+			server.SendDuringTransaction(statement, func() servertest.Response { return sendPosition(crawl, alex) })
 
 			assert.Zero(t, server.CountRows("positions"))
 		})

@@ -5,7 +5,6 @@ import (
 	"time"
 
 	"github.com/stretchr/testify/require"
-	"gorm.io/gorm/clause"
 )
 
 const (
@@ -15,14 +14,14 @@ const (
 
 // SendDuringTransaction runs statement in a transaction, starts each request once the previous one
 // waits for a lock, and commits when the last one waits. It returns the responses in the order of requests.
-func (s *Server) SendDuringTransaction(statement clause.Expr, requests ...func() Response) []Response {
+func (s *Server) SendDuringTransaction(statement string, requests ...func() Response) []Response {
 	s.T.Helper()
 	responses := make([]Response, len(requests))
 	var group sync.WaitGroup
 	defer group.Wait()
 	tx := s.DB.Begin()
 	defer tx.Rollback()
-	require.NoError(s.T, tx.Exec("?", statement).Error)
+	require.NoError(s.T, tx.Exec(statement).Error)
 
 	for index, request := range requests {
 		group.Go(func() { responses[index] = request() })
