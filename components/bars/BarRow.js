@@ -34,7 +34,7 @@ function BarRow({ bar, now = getServerTime(), onPress }) {
     <ListRow
       title={bar.name}
       subtitle={
-        hasDistance && isLargeText ? `${formatDistance(bar.distanceM)} · ${status}` : status
+        hasDistance && isLargeText ? joinDetails(formatDistance(bar.distanceM), status) : status
       }
       subtitleLineCount={isUnknown && !isLargeText ? 1 : undefined}
       subtitleColor={OPEN_STATE_COLORS[openState]}
