@@ -2,9 +2,8 @@ import { useWindowDimensions } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { sizes, spacing } from '../styles';
+import { useIsShortScreen } from './useIsShortScreen';
 
-// A shorter window gives the room of the quick filters, and of all rows but one, to the map.
-const MIN_REGULAR_HEIGHT = 640;
 const ONE_ROW_LIST_HEIGHT = 148;
 const RESTING_LIST_RATIO = 0.345;
 // An empty or failed list needs this height to show its action without a drag.
@@ -17,7 +16,8 @@ const EMPTY_LIST_HEIGHT = 296;
 export function useDiscoverLayout({ isListEmpty }) {
   const { height } = useWindowDimensions();
   const controlsTop = useSafeAreaInsets().top + spacing.sm;
-  const isShort = height < MIN_REGULAR_HEIGHT;
+  // A short screen gives the room of the quick filters, and of all rows but one, to the map.
+  const isShort = useIsShortScreen();
   const quickFiltersHeight = isShort ? 0 : spacing.xs + sizes.touchTarget;
   const listHeight = isShort ? ONE_ROW_LIST_HEIGHT : height * RESTING_LIST_RATIO;
 

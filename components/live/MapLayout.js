@@ -6,6 +6,7 @@ import Animated from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { useHeaderBackdrop } from '../../hooks/useHeaderBackdrop';
+import { useIsShortScreen } from '../../hooks/useIsShortScreen';
 import { colors, spacing } from '../../styles';
 import { listLegPoints } from '../../utils/liveView';
 import IconButton from '../IconButton';
@@ -20,8 +21,6 @@ import StopTrack from './StopTrack';
 
 const MAP_HEIGHT_RATIO = 0.36;
 const MIN_MAP_HEIGHT = 264;
-// A shorter window has room for the map and the first card only without the stop track.
-const MIN_TRACK_WINDOW_HEIGHT = 640;
 // Keeps the stops of the current walk clear of the map credit and the Open the map button.
 const MAP_PADDING = { bottom: 46, left: 80, right: 80 };
 
@@ -36,7 +35,9 @@ export default function MapLayout({ live, inputBottom, footer, onOpenSheet, chil
   const { height: windowHeight } = useWindowDimensions();
   const mapHeight = Math.max(MIN_MAP_HEIGHT, Math.round(windowHeight * MAP_HEIGHT_RATIO));
   const isSpectator = crawl.mode === 'race' && !myTeam;
-  const hasTrack = !isSpectator && windowHeight >= MIN_TRACK_WINDOW_HEIGHT;
+  // A short screen has room for the map and the first card only without the stop track.
+  const isShortScreen = useIsShortScreen();
+  const hasTrack = !isSpectator && !isShortScreen;
   const headerBottom = insets.top + FLOATING_HEADER_HEIGHT;
   const { handleScroll, backdropStyle } = useHeaderBackdrop();
   const scrollRef = useRef(null);
